@@ -1,0 +1,43 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CubeState, Face } from './cube/types';
+import type { Solution } from './stores/types';
+
+export const HOME_TABS = ['solve', 'practice', 'history'] as const;
+export type HomeTab = (typeof HOME_TABS)[number];
+
+export type PlayerParams =
+  /** Follows the active solve in the player store. */
+  | { mode: 'solve' }
+  /** Embedded in Practice: each step is also applied to the practice cube. */
+  | { mode: 'help'; solution: Solution }
+  /** Shows a History item. `isSession` marks the user's own turns, which have no method. */
+  | { mode: 'replay'; solution: Solution; title: string; isSession: boolean };
+
+export type RootStackParamList = {
+  Home: { tab: HomeTab };
+  /** Continues the draft's scan, or recaptures only `rescanFace`. */
+  Scan: { rescanFace?: Face } | undefined;
+  /** Edits the draft. */
+  Editor: undefined;
+  Player: PlayerParams;
+  /** "My cube looks different". */
+  Compare: { expectedState: CubeState };
+  MoveGuide: undefined;
+  Settings: undefined;
+  Language: undefined;
+  ColourScheme: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing API.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,30 @@
+import type { CubeSize, CubeState } from '../../cube/types';
+import type { ScanInput, ScanResult } from '../../recognition/types';
+import type { SearchResult, SolveMethod } from '../../solvers/types';
+
+export interface SolveRequest {
+  readonly state: CubeState;
+  readonly method: SolveMethod;
+}
+
+export interface SolveControls {
+  readonly signal: AbortSignal;
+  /** `fraction` ascends from 0 to 1. */
+  readonly onProgress: (fraction: number) => void;
+}
+
+export type SolveFailureKind = 'timedOut' | 'tableLoadFailed' | 'searchFailed';
+
+export type SolveOutcome =
+  | ({ readonly kind: 'solved'; readonly computeMs: number } & SearchResult)
+  | { readonly kind: 'cancelled' }
+  | { readonly kind: SolveFailureKind };
+
+/** The computations that run off the UI thread. */
+export interface CubeWorker {
+  /** Starts loading in the background. `solve` repeats a load that failed, and reports the failure. */
+  preloadTables(size: CubeSize): void;
+  /** `request.state` must be valid. Never rejects. */
+  solve(request: SolveRequest, controls: SolveControls): Promise<SolveOutcome>;
+  resolveScan(input: ScanInput): Promise<ScanResult>;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { colours, radii, spacing } from '../theme';
+
+type Props = {
+  title: string;
+  message?: string;
+  /** Called for Android's back button and the screen reader's escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+};
+
+/** A modal card, visible while mounted. */
+export function Dialog({ title, message, onDismiss, children }: Props) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <SafeAreaView style={styles.safeArea}>
+          <Card style={styles.card} onAccessibilityEscape={onDismiss}>
+            <ScrollView
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+            >
+              <AppText variant="counter" role="heading" isCentred>
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText colour="textSecondary" isCentred style={styles.message}>
+                  {message}
+                </AppText>
+              )}
+              {children}
+            </ScrollView>
+          </Card>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colours.backdrop },
+  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screen },
+  card: { width: '100%', maxWidth: 400, flexShrink: 1, padding: 0, borderRadius: radii.dialog },
+  content: { gap: spacing.md, padding: spacing.screen },
+  message: { marginBottom: spacing.xs },
+});

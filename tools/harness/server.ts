@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import sirv from 'sirv';
+
+const PREVIEW_DIRECTORY = path.join(__dirname, '../../dev/dist');
+
+export interface PreviewServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves the output of `npm run build:preview`, or uses the running server at `PREVIEW_URL`. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => undefined };
+
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { dev: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => server.close() };
+}

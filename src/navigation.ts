@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CubeState, Face } from './cube/types';
+import type { Face } from './cube/types';
 import type { Solution } from './stores/types';
 
 export const HOME_TABS = ['solve', 'practice', 'history'] as const;
@@ -21,13 +21,16 @@ export type RootStackParamList = {
   /** Edits the draft. */
   Editor: undefined;
   Player: PlayerParams;
-  /** "My cube looks different". */
-  Compare: { expectedState: CubeState };
+  /** "My cube looks different", for the active solve. */
+  Compare: undefined;
   MoveGuide: undefined;
   Settings: undefined;
   Language: undefined;
   ColourScheme: undefined;
 };
+
+/** The screen that each draft source starts on. */
+export const INPUT_ROUTES = { camera: 'Scan', manual: 'Editor' } as const;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -9,6 +9,8 @@ import { GENERATED_DIRECTORY } from '../lib/paths';
 import { getManifestPath, listOwnTableFiles } from '../lib/tableFiles';
 
 const HEADER = '// Written by scripts/generate.ts.';
+const TABLE_ASSETS_TYPE =
+  'Record<2 | 3 | 4, { name: string; byteCount: number; assetModule: number }[]>';
 
 /** Writes `workerBundle.ts`, which holds src/worker and everything it imports as one string. */
 export async function updateWorkerBundle(): Promise<void> {
@@ -34,6 +36,6 @@ function formatTableAssets(size: CubeSize): string {
 export function updateTableAssets(): void {
   const filePath = path.join(GENERATED_DIRECTORY, 'tableAssets.ts');
   const entries = CUBE_SIZES.map(formatTableAssets).join('');
-  const content = `${HEADER}\nexport const TABLE_ASSETS = {\n${entries}};\n`;
+  const content = `${HEADER}\nexport const TABLE_ASSETS: ${TABLE_ASSETS_TYPE} = {\n${entries}};\n`;
   if (readTextIfPresent(filePath) !== content) writeFileAtomically(filePath, content);
 }

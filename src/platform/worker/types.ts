@@ -28,3 +28,15 @@ export interface CubeWorker {
   solve(request: SolveRequest, controls: SolveControls): Promise<SolveOutcome>;
   resolveScan(input: ScanInput): Promise<ScanResult>;
 }
+
+/** A thread that has evaluated the worker bundle. It runs its jobs one at a time, in call order. */
+export interface WorkerThread {
+  /** Calls the bundle's `runJob`. `controls` applies to this job only. */
+  runJob(requestJson: string, tableText: string, controls?: SolveControls): Promise<string>;
+}
+
+export interface TableSource {
+  readonly name: string;
+  readonly byteCount: number;
+  readText(): Promise<string>;
+}

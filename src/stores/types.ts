@@ -29,13 +29,6 @@ export interface Solution {
   readonly createdAt: string;
 }
 
-export interface SavedSolve {
-  readonly id: string;
-  readonly solution: Solution;
-  readonly title: string;
-  readonly createdAt: string;
-}
-
 /** A solved practice session. Abandoned sessions are not stored. */
 export interface SavedSession {
   readonly id: string;

@@ -19,11 +19,12 @@ export const BEGINNER_STAGE_IDS = [
 ] as const;
 
 export const ALGORITHM_IDS = [
-  'cornerInsert',
+  'rightTrigger',
+  'leftTrigger',
   'edgeInsertRight',
   'edgeInsertLeft',
   'edgeFlip',
-  'cornerTwist',
+  'sune',
   'cornerCycle',
   'edgeCycle',
 ] as const;

@@ -1,5 +1,6 @@
 import type { Sticker } from './stickers';
 import type { Colour } from '../cube/types';
+import { hasBlackStickers } from '../stores/palette';
 import type { Palette } from '../stores/types';
 import { colours } from '../theme';
 
@@ -20,7 +21,6 @@ const CHANNEL_OFFSETS = [1, 3, 5];
 const DIMMED_OPACITY = 0.42;
 /** At this relative luminance, white and black ink have the same contrast ratio. */
 const INK_THRESHOLD_LUMINANCE = 0.18;
-const MAX_BLACK_LUMINANCE = 0.03;
 
 function parseChannels(hexColour: string): number[] {
   return CHANNEL_OFFSETS.map((offset) => parseInt(hexColour.slice(offset, offset + 2), 16));
@@ -49,12 +49,12 @@ export function getStickerAppearance(
 ): StickerAppearance {
   const applyDimming = (hexColour: string) => (isDimmed ? dimColour(hexColour) : hexColour);
   const baseFill = colour === null ? colours.emptySticker : palette[colour];
-  const isBlack = colour !== null && computeLuminance(baseFill) < MAX_BLACK_LUMINANCE;
+  const isBlack = colour === 'W' && hasBlackStickers(palette);
   const fill = applyDimming(baseFill);
   return {
     fill,
     ink: computeLuminance(fill) > INK_THRESHOLD_LUMINANCE ? colours.cubeBody : colours.text,
     rim: isBlack ? applyDimming(colours.textSecondary) : null,
-    letter: isBlack && colour === 'W' ? 'K' : colour,
+    letter: isBlack ? 'K' : colour,
   };
 }

@@ -8,13 +8,11 @@ import { parseArgs } from 'node:util';
 
 import { updateTableAssets, updateWorkerBundle } from './generate/modules';
 import { updateTables } from './generate/tables';
-import { parseSize, runMain } from './lib/commandLine';
-import { CUBE_SIZES } from '../src/cube/types';
+import { parseSizes, runMain } from './lib/commandLine';
 
 runMain(async () => {
   const { values } = parseArgs({ options: { size: { type: 'string' } } });
-  const sizes = values.size === undefined ? CUBE_SIZES : [parseSize(values.size)];
-  await Promise.all(sizes.map(updateTables));
+  await Promise.all(parseSizes(values.size).map(updateTables));
   updateTableAssets();
   await updateWorkerBundle();
 });

@@ -1,11 +1,8 @@
 /** Entry of the bundle that the solver thread evaluates. It has no access to React Native. */
 import type { WorkerExports, WorkerRequest, WorkerResponses } from './protocol';
+import { resolveScan } from '../recognition/resolveScan';
 import { createCubeSolver } from '../solvers/cubeSolver';
 import type { SearchHost } from '../solvers/types';
-
-const resolveScan = (_input: unknown): never => {
-  throw new Error('resolveScan has not landed yet');
-};
 
 const tables: Record<string, Uint8Array> = {};
 const solver = createCubeSolver(() => tables);

@@ -1,15 +1,20 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SaveFailureToast } from './src/components/SaveFailureToast';
 import { ToastProvider } from './src/components/Toast';
 import { LanguageProvider } from './src/locales/LanguageProvider';
 import type { RootStackParamList } from './src/navigation';
 import { ServicesContext } from './src/platform/services';
 import type { Services } from './src/platform/services';
+import { CompareScreen } from './src/screens/compare/CompareScreen';
+import { CrashScreen } from './src/screens/crash/CrashScreen';
 import { EditorScreen } from './src/screens/editor/EditorScreen';
+import { MoveGuideScreen } from './src/screens/guide/MoveGuideScreen';
 import { HomeScreen } from './src/screens/home/HomeScreen';
 import { PlayerScreen } from './src/screens/player/PlayerScreen';
 import { ScanScreen } from './src/screens/scan/ScanScreen';
@@ -17,7 +22,6 @@ import { ColourSchemeScreen } from './src/screens/settings/ColourSchemeScreen';
 import { LanguageScreen } from './src/screens/settings/LanguageScreen';
 import { SettingsScreen } from './src/screens/settings/SettingsScreen';
 import { StoresProvider } from './src/stores/context';
-import { SaveFailureToast } from './src/components/SaveFailureToast';
 import { colours } from './src/theme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -38,6 +42,8 @@ function RootStack() {
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="MoveGuide" component={MoveGuideScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="ColourScheme" component={ColourSchemeScreen} />
@@ -56,7 +62,9 @@ export function App({ services }: { services: Services }) {
             <LanguageProvider>
               <ToastProvider>
                 <SaveFailureToast />
-                <RootStack />
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <RootStack />
+                </ErrorBoundary>
               </ToastProvider>
             </LanguageProvider>
           </StoresProvider>

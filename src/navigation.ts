@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Face } from './cube/types';
-import type { Solution } from './stores/types';
+import type { ActiveSolve, Solution } from './stores/types';
 
 export const HOME_TABS = ['solve', 'practice', 'history'] as const;
 export type HomeTab = (typeof HOME_TABS)[number];
@@ -11,8 +11,8 @@ export type PlayerParams =
   | { mode: 'solve' }
   /** Embedded in Practice: each step is also applied to the practice cube. */
   | { mode: 'help'; solution: Solution }
-  /** Shows a History item. `isSession` marks the user's own turns, which have no method. */
-  | { mode: 'replay'; solution: Solution; title: string; isSession: boolean };
+  /** Shows a History item. */
+  | { mode: 'replay'; solution: Solution; title: string };
 
 export type RootStackParamList = {
   Home: { tab: HomeTab };
@@ -22,7 +22,7 @@ export type RootStackParamList = {
   Editor: undefined;
   Player: PlayerParams;
   /** "My cube looks different", for the active solve. */
-  Compare: undefined;
+  Compare: ActiveSolve;
   MoveGuide: undefined;
   Settings: undefined;
   Language: undefined;

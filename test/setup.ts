@@ -10,3 +10,6 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en' }]),
 }));
+
+// Solves and turn animations run in real time.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

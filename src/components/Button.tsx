@@ -23,6 +23,7 @@ type Props = {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  isIconTrailing?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -32,6 +33,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon: Icon,
+  isIconTrailing,
   disabled,
   style,
 }: Props) {
@@ -44,7 +46,13 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, isFilled && styles.filled, { backgroundColor, minHeight }, style]}
+      style={[
+        styles.button,
+        isFilled && styles.filled,
+        isIconTrailing && styles.reversed,
+        { backgroundColor, minHeight },
+        style,
+      ]}
     >
       {Icon && <Icon size={sizes.smallIcon} color={colours[textColour]} />}
       <AppText
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   filled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
   smallLabel: { fontSize: 14 },
 });

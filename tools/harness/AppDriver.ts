@@ -68,6 +68,10 @@ export class AppDriver {
     await this.tapElement(`[role="${role}"][aria-label^=${JSON.stringify(namePrefix)}]`);
   }
 
+  async tapControlBySubstring(nameSubstring: string): Promise<void> {
+    await this.tapElement(`[role="button"][aria-label*=${JSON.stringify(nameSubstring)}]`);
+  }
+
   async waitForText(text: string): Promise<void> {
     await this.page.waitForFunction(
       (expected) => document.body.innerText.includes(expected),

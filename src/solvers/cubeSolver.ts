@@ -1,3 +1,6 @@
+import { solveWithBeginnerMethod } from './beginner/solver';
+import { createThreeByThreeSearch } from './threeByThree/solver';
+import { createTwoByTwoSearch } from './twoByTwo/solver';
 import { assertSolves } from './verification';
 import type { Search, SearchHost, SearchOptions, SearchResult, SolveMethod, Tables } from './types';
 import { memoiseBySize } from '../cube/geometry';
@@ -7,13 +10,10 @@ import type { CubeSize, CubeState } from '../cube/types';
 const createMissingSearch = (): Search => {
   throw new Error('This solver has not landed yet');
 };
-const solveWithBeginnerMethod = (_state: CubeState): SearchResult => {
-  throw new Error('The beginner method has not landed yet');
-};
 
 const SEARCH_FACTORIES: Record<CubeSize, (tables: Tables) => Search> = {
-  2: createMissingSearch,
-  3: createMissingSearch,
+  2: createTwoByTwoSearch,
+  3: createThreeByThreeSearch,
   4: createMissingSearch,
 };
 

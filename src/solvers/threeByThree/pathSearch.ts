@@ -1,0 +1,158 @@
+import { listSolverMoves, MOVE_COUNT } from './coordinates';
+import { getPosition, SOLVED_CUBIES } from './cubies';
+import {
+  CLASS_MASK,
+  computeKey,
+  FILTER_BIT_SHIFT,
+  getFilterName,
+  SYMMETRY_COORDINATE_MASK,
+  SYMMETRY_MASK,
+} from './tableLayout';
+import type { Position, SearchSpace, SpaceName } from './tableLayout';
+import { createSuccessorMasks } from '../shared/moveSequences';
+import type { SearchBudget } from '../shared/searchBudget';
+import type { Tables } from '../types';
+
+export const MAX_SOLUTION_LENGTH = 22;
+
+/** Stands in for the distances beyond the generated filters. */
+const ALL_PASS_FILTER = Uint8Array.of(0x7f);
+
+export interface PathRules {
+  /** The moves that a path may use. */
+  readonly moveMask: number;
+  /** A path that is at the goal with fewer moves left than this, but not 0, is abandoned. */
+  readonly minReturnLength: number;
+}
+
+/** `path[length - 1]` is the first move and `path[0]` the last. Returns true to stop the search. */
+export type PathVisitor = (path: readonly number[], length: number) => boolean;
+
+export interface PathSearch {
+  /** A lower bound on the distance of `start` from the goal, or `maxLength + 1` if it is more. */
+  findMinLength(start: Position, maxLength: number): number;
+  /**
+   * Calls `visitPath` for each canonical path of exactly `length` moves from `start` to the goal.
+   * Returns true when `visitPath` or `budget` stopped the search.
+   */
+  visitPaths(
+    start: Position,
+    length: number,
+    firstMoveMask: number,
+    budget: SearchBudget,
+    visitPath: PathVisitor,
+  ): boolean;
+}
+
+/** The depth-first search that serves all three spaces. One instance is not re-entrant. */
+export function createPathSearch(
+  tables: Tables,
+  spaceName: SpaceName,
+  space: SearchSpace,
+  { moveMask, minReturnLength }: PathRules,
+): PathSearch {
+  const { classMoves, secondMoves, thirdMoves, secondKeys, thirdKeys } = space;
+  const goalKey = computeKey(space, getPosition(tables, spaceName, SOLVED_CUBIES));
+  const successorMasks = createSuccessorMasks(listSolverMoves()).map((mask) => mask & moveMask);
+  const filters = Array.from(
+    { length: MAX_SOLUTION_LENGTH + 1 },
+    (_, distance) => tables[getFilterName(spaceName, distance)] ?? ALL_PASS_FILTER,
+  );
+  const indexMasks = filters.map((filter) => filter.length - 1);
+  const path = filters.map(() => 0);
+  let pathLength = 0;
+  let spendNodes: SearchBudget['spendNodes'];
+  let onPath: PathVisitor;
+
+  function visitNode(
+    classEntry: number,
+    secondRow: number,
+    thirdRow: number,
+    key: number,
+    remainingLength: number,
+    allowedMoves: number,
+  ): boolean {
+    if (key === goalKey && (classEntry & CLASS_MASK) === 0) {
+      if (remainingLength === 0) return onPath(path, pathLength);
+      if (remainingLength < minReturnLength) return false;
+    }
+    if (remainingLength === 0) return false;
+    if (spendNodes(1)) return true;
+
+    const childLength = remainingLength - 1;
+    const filter = filters[childLength];
+    const indexMask = indexMasks[childLength];
+    const classRow = (classEntry & SYMMETRY_COORDINATE_MASK) * MOVE_COUNT;
+    for (let move = 0, moves = allowedMoves; moves !== 0; move++, moves >>= 1) {
+      if ((moves & 1) === 0) continue;
+      const entry = classMoves[classRow + move];
+      const second = secondMoves[secondRow + move];
+      const third = thirdMoves[thirdRow + move];
+      const symmetry = entry & SYMMETRY_MASK;
+      const childKey = entry ^ secondKeys[second + symmetry] ^ thirdKeys[third + symmetry];
+      if ((filter[childKey & indexMask] & (childKey >> FILTER_BIT_SHIFT)) === 0) continue;
+      path[childLength] = move;
+      if (visitNode(entry, second, third, childKey, childLength, successorMasks[move])) return true;
+    }
+    return false;
+  }
+
+  return {
+    findMinLength(start, maxLength) {
+      const key = computeKey(space, start);
+      const filterBit = key >> FILTER_BIT_SHIFT;
+      let length = maxLength;
+      while (length >= 0 && (filters[length][key & indexMasks[length]] & filterBit) !== 0) length--;
+      return length + 1;
+    },
+    visitPaths(start, length, firstMoveMask, budget, visitPath) {
+      pathLength = length;
+      spendNodes = budget.spendNodes;
+      onPath = visitPath;
+      return visitNode(
+        start[0],
+        start[1],
+        start[2],
+        computeKey(space, start),
+        length,
+        firstMoveMask & moveMask,
+      );
+    },
+  };
+}
+
+/** The row of a coordinate after the first `length` moves of a `PathVisitor` path. */
+export function applyPathToRow(
+  moveTable: Int32Array,
+  row: number,
+  path: readonly number[],
+  length: number,
+): number {
+  let result = row;
+  for (let index = length - 1; index >= 0; index--) result = moveTable[result + path[index]];
+  return result;
+}
+
+export function applyPath(
+  space: SearchSpace,
+  start: Position,
+  path: readonly number[],
+  length: number,
+): Position {
+  const { classMoves, secondMoves, thirdMoves } = space;
+  let classEntry = start[0];
+  let secondRow = start[1];
+  let thirdRow = start[2];
+  for (let index = length - 1; index >= 0; index--) {
+    const move = path[index];
+    classEntry = classMoves[(classEntry & SYMMETRY_COORDINATE_MASK) * MOVE_COUNT + move];
+    secondRow = secondMoves[secondRow + move];
+    thirdRow = thirdMoves[thirdRow + move];
+  }
+  return [classEntry, secondRow, thirdRow];
+}
+
+/** The move indices of a `PathVisitor` path, first move first. */
+export function readPath(path: readonly number[], length: number): number[] {
+  return path.slice(0, length).reverse();
+}

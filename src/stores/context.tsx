@@ -9,6 +9,7 @@ import type { HistoryState } from './history/historyStore';
 import { isSolve } from './history/records';
 import { findBestSession, listUnassistedSessions } from './history/statistics';
 import type { PlayerState } from './playerStore';
+import type { PracticeState } from './practiceStore';
 import type { SettingsState } from './settingsStore';
 import type { CubeSize } from '../cube/types';
 import { useServices } from '../platform/services';
@@ -45,6 +46,10 @@ export function useSettingsStore<Value>(selector: (state: SettingsState) => Valu
 
 export function usePlayerStore<Value>(selector: (state: PlayerState) => Value): Value {
   return useStore(useStores().player, selector);
+}
+
+export function usePracticeStore<Value>(selector: (state: PracticeState) => Value): Value {
+  return useStore(useStores().practice, selector);
 }
 
 export function useHistoryStore<Value>(selector: (state: HistoryState) => Value): Value {

@@ -4,6 +4,7 @@ import { createDraftStore } from './draftStore';
 import { createHistoryStore } from './history/historyStore';
 import { createDatabase } from './persistence/database';
 import { createPlayerStore } from './playerStore';
+import { createPracticeStore } from './practiceStore';
 import { createSettingsStore } from './settingsStore';
 import type { KeyValueStorage } from '../platform/services';
 
@@ -20,6 +21,7 @@ export function createStores(storage: KeyValueStorage) {
     settings: createSettingsStore(database),
     draft: createDraftStore(database),
     player: createPlayerStore(database),
+    practice: createPracticeStore(database, history),
   };
 
   const smallStoresLoaded = Promise.all(

@@ -2,9 +2,6 @@ import type { Colour, CubeSize, Face } from '../cube/types';
 
 export type Rgb = readonly [red: number, green: number, blue: number];
 
-/** A facelet below this confidence gets a dashed outline. */
-export const LOW_CONFIDENCE_THRESHOLD = 0.6;
-
 export interface ScanCell {
   readonly rgb: Rgb;
   readonly colour: Colour;

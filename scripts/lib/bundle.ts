@@ -25,6 +25,8 @@ export async function bundleExpression(entryPath: string): Promise<string> {
     format: 'iife',
     globalName: 'bundleExports',
     target: 'es2020',
+    // Hermes has no async arrow functions.
+    supported: { 'async-await': false },
   });
   return `(function(){${script}return bundleExports})()`;
 }

@@ -17,12 +17,13 @@ const BINARY_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin',
 };
 
-const HERMES_PATH = path.join(
-  PROJECT_DIRECTORY,
-  'node_modules/hermes-engine-cli',
-  BINARY_DIRECTORIES[process.platform] ?? 'linux64-bin',
-  'hermes',
-);
+/** `packagePath` is the directory under node_modules that holds one directory per system. */
+export function getHermesBinaryPath(packagePath: string, binaryName: string): string {
+  const binaryDirectory = BINARY_DIRECTORIES[process.platform] ?? 'linux64-bin';
+  return path.join(PROJECT_DIRECTORY, 'node_modules', packagePath, binaryDirectory, binaryName);
+}
+
+const HERMES_PATH = getHermesBinaryPath('hermes-engine-cli', 'hermes');
 
 /** This Hermes release has no `TextEncoder`. The stand-in handles ASCII only. */
 const TEXT_ENCODER_SOURCE = `
@@ -84,7 +85,9 @@ async function runBytecode<Output>(
   });
   const [errorOutput, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'close')]);
   if (exitCode !== 0) {
-    throw new Error(`Hermes exited with code ${exitCode}: ${errorOutput.split('GC stats:')[0]}`);
+    throw new Error(
+      `Hermes exited with code ${exitCode}: ${errorOutput.split(/(GC|Process) stats:/)[0]}`,
+    );
   }
   return { records, peakResidentByteCount: Number(/"Peak RSS": (\d+)/.exec(errorOutput)?.[1]) };
 }

@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '../../src/platform/services';
 /** Android's cursor window. A larger value can be written, but not read. */
 export const MAX_READABLE_BYTE_COUNT = 2 * 1024 * 1024;
 
+export const countBytes = (text: string) => new TextEncoder().encode(text).length;
+
 type Operation = keyof KeyValueStorage;
 
 export interface FakeStorage extends KeyValueStorage {
@@ -35,7 +37,7 @@ export function createFakeStorage(entries: Iterable<readonly [string, string]> =
     async getItem(key) {
       await storage.intercept('getItem', key);
       const value = values.get(key);
-      if (value !== undefined && Buffer.byteLength(value) > MAX_READABLE_BYTE_COUNT) {
+      if (value !== undefined && countBytes(value) > MAX_READABLE_BYTE_COUNT) {
         throw new Error(`The value of "${key}" exceeds ${MAX_READABLE_BYTE_COUNT} bytes`);
       }
       return value ?? null;

@@ -15,6 +15,7 @@ export function FittedSquare({ minWidth = 1, renderContent, style }: Props) {
   const [width, setWidth] = useState(0);
   return (
     <View
+      testID="fitted-square"
       style={[styles.container, style]}
       onLayout={({ nativeEvent: { layout } }) => setWidth(Math.min(layout.width, layout.height))}
     >

@@ -21,6 +21,6 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', backgroundColor: colours.background },
+  frame: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: colours.background },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
 });

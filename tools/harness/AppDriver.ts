@@ -73,9 +73,9 @@ export class AppDriver {
   }
 
   async waitForText(text: string): Promise<void> {
-    await this.page.waitForFunction(
+    await this.waitUntil(
+      `text "${text}"`,
       (expected) => document.body.innerText.includes(expected),
-      {},
       text,
     );
   }
@@ -88,9 +88,25 @@ export class AppDriver {
     return this.page.browserContext().close();
   }
 
+  /** On a timeout, the error names `description` and includes the page's text. */
+  private async waitUntil(
+    description: string,
+    evaluate: (argument: string) => unknown,
+    argument: string,
+  ) {
+    try {
+      return await this.page.waitForFunction(evaluate, {}, argument);
+    } catch (cause) {
+      throw new Error(`Expected ${description}, received:\n${await this.getVisibleText()}`, {
+        cause,
+      });
+    }
+  }
+
   private async tapElement(selector: string): Promise<void> {
     // Covered screens stay in the document, and a dialog comes last in it.
-    const element = await this.page.waitForFunction(
+    const element = await this.waitUntil(
+      selector,
       (query) =>
         Array.from(document.querySelectorAll(`${query}:not([aria-disabled="true"])`))
           .filter(
@@ -98,7 +114,6 @@ export class AppDriver {
               candidate.checkVisibility() && !candidate.closest('[aria-hidden="true"]'),
           )
           .pop(),
-      {},
       selector,
     );
     await (element as ElementHandle).tap();

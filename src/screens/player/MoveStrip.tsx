@@ -19,6 +19,9 @@ type Props = {
   onJump: (stepIndex: number) => void;
 };
 
+/** A no-break space, which keeps the caption's line height. */
+const BLANK_CAPTION = '\u00a0';
+
 const CHIP_WIDTH = 48;
 const CHIP_GAP = 6;
 const CHIP_PITCH = CHIP_WIDTH + CHIP_GAP;
@@ -50,7 +53,7 @@ export function MoveStrip({ solution, moveIndex, onJump }: Props) {
               numberOfLines={1}
               style={isCompact && styles.compactCaptionText}
             >
-              {algorithmId ? t(`learn.algorithms.${algorithmId}`) : ' '}
+              {algorithmId ? t(`learn.algorithms.${algorithmId}`) : BLANK_CAPTION}
             </AppText>
           </View>
         )}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { CubeGlow } from '../../components/CubeGlow';
 import { CubeThumbnail } from '../../components/CubeThumbnail';
 import { FittedSquare } from '../../components/FittedSquare';
 import { createStickers } from '../../components/stickers';
@@ -23,7 +24,10 @@ export const HeroCube = memo(function HeroCube({ size }: { size: CubeSize }) {
     <FittedSquare
       minWidth={MIN_WIDTH}
       renderContent={(width) => (
-        <CubeThumbnail stickers={createStickers(state)} width={width * WIDTH_RATIO} />
+        <>
+          <CubeGlow />
+          <CubeThumbnail stickers={createStickers(state)} width={width * WIDTH_RATIO} />
+        </>
       )}
     />
   );

@@ -1,0 +1,69 @@
+import { applyMoves } from '../../../src/cube/moves';
+import { parseMoves } from '../../../src/cube/notation';
+import { createSolvedState } from '../../../src/cube/state';
+import type { StageId } from '../../../src/solvers/types';
+import type { AppDriver } from '../../harness/AppDriver';
+import { openPlayer } from '../../harness/player';
+import type { Scenario } from '../types';
+
+const SCRAMBLE = "D2 F' L2 U R' B D' F2 R U2 L' B2 D R2 F U' L B' R D F'";
+
+/** A short screen keeps the method, the speed and the links behind a button. */
+async function toggleOptions(app: AppDriver, label: string) {
+  if (await app.page.$(`[aria-label=${JSON.stringify(label)}]`)) await app.tapControl(label);
+}
+
+export const runScenario: Scenario = async (app, capture) => {
+  const { t } = app;
+  const openOptions = () => toggleOptions(app, t('player.options'));
+  const closeOptions = () => toggleOptions(app, t('common.close'));
+  const jumpToStep = (step: number) =>
+    app.tapControlByPrefix(t('player.stripMove', { step: step + 1, notation: '' }));
+  const tapStage = (id: StageId) => app.tapControlBySubstring(t(`learn.stages.${id}.title`));
+
+  await app.startApp();
+  await openPlayer(app, applyMoves(createSolvedState(3), parseMoves(3, SCRAMBLE)));
+  await capture('first-move');
+  await jumpToStep(3);
+  await capture('step');
+
+  await openOptions();
+  await capture('options');
+  await app.tapControl(t('player.looksDifferent'));
+  await capture('compare');
+  await app.tapControl(t('common.back'));
+  await app.tapControl(t('guide.title'));
+  await capture('guide');
+  await app.tapControl('Rw', 'radio');
+  await app.tapControlByPrefix('Uw');
+  await capture('guide-wide');
+  await app.tapControl(t('common.back'));
+
+  await app.startApp();
+  await capture('resume');
+  await app.tapControl(t('solveTab.manualInput'));
+  await capture('replace');
+  await app.tapControl(t('common.cancel'));
+  await app.tapControlByPrefix(t('solveTab.resumeSolution', { size: 3 }));
+
+  await openOptions();
+  await app.tapControl(t('player.methods.beginner'), 'radio');
+  await app.page.waitForSelector(
+    `[aria-label="${t('player.methods.beginner')}"][aria-checked="true"]`,
+  );
+  await closeOptions();
+  await app.waitForText(t('learn.stages.cross.title'));
+  await capture('learn');
+  await tapStage('cross');
+  await capture('stages');
+  await tapStage('middleEdges');
+  await capture('learn-middle');
+
+  await tapStage('middleEdges');
+  await tapStage('permuteEdges');
+  await app.tapControl(t('player.play'));
+  await app.waitForText(t('player.solved'));
+  await capture('solved');
+  await app.tapControl(t('player.save'));
+  await capture('save');
+};

@@ -10,11 +10,11 @@ export const PALETTE_PRESETS = {
   /** Separates red, orange and green by lightness and on the blue-yellow axis. */
   colourBlind: {
     W: '#ffffff',
-    Y: '#fff23d',
-    R: '#b3121f',
-    O: '#f28500',
+    Y: '#ffe600',
+    R: '#a50f2a',
+    O: '#e8710a',
     B: '#1646d8',
-    G: '#12b5a0',
+    G: '#00a88a',
   },
 } satisfies Record<string, Palette>;
 
@@ -27,9 +27,9 @@ const { standard, colourBlind } = PALETTE_PRESETS;
 /** The selectable shades of each colour, from light to dark. */
 export const SHADES: Readonly<Record<Colour, readonly string[]>> = {
   W: [colourBlind.W, standard.W, '#f3e9cf', '#c9ccd1', BLACK_SHADE],
-  Y: ['#fff799', colourBlind.Y, '#e4f222', standard.Y, '#e6b800'],
+  Y: ['#fff799', '#e4f222', colourBlind.Y, standard.Y, '#e6b800'],
   R: ['#ff6b8b', '#ff4040', standard.R, '#d6195e', colourBlind.R],
-  O: ['#ffb870', '#ffa02e', standard.O, colourBlind.O, '#ff6a13'],
+  O: ['#ffb870', '#ffa02e', standard.O, '#ff6a13', colourBlind.O],
   B: ['#7cc8ff', '#2fa4f5', standard.B, colourBlind.B, '#1b3a9e'],
   G: ['#7ee85a', '#35d96b', standard.G, colourBlind.G, '#0b8043'],
 };

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingBottom: 72,
   },
   picture: { alignItems: 'center', paddingVertical: spacing.xl },
-  message: { alignSelf: 'center', maxWidth: 300, marginVertical: spacing.sm },
+  message: { alignSelf: 'center', maxWidth: 260, marginVertical: spacing.sm },
 });

@@ -90,13 +90,15 @@ export function StatisticsCard({ records, initialSize }: Props) {
           durationMs={findBestSession(sessions)?.elapsedMs ?? null}
           colour="accentBright"
         />
-        {AVERAGE_COUNTS.map((count) => (
-          <Figure
-            key={count}
-            label={t('history.statistics.average', { count })}
-            durationMs={computeAverageMs(sessions, count)}
-          />
-        ))}
+        <View style={styles.averages}>
+          {AVERAGE_COUNTS.map((count) => (
+            <Figure
+              key={count}
+              label={t('history.statistics.average', { count })}
+              durationMs={computeAverageMs(sessions, count)}
+            />
+          ))}
+        </View>
       </View>
       <TrendChart timesMs={trendTimesMs} />
     </Card>
@@ -121,6 +123,7 @@ const styles = StyleSheet.create({
   },
   selectedSizePill: { backgroundColor: colours.fill },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
-  figure: { flexGrow: 1 },
+  averages: { flexGrow: 2, flexDirection: 'row', gap: spacing.sm, maxWidth: '100%' },
+  figure: { flexGrow: 1, flexShrink: 1 },
   figureLabel: { fontSize: 12 },
 });

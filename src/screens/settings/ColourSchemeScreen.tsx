@@ -12,6 +12,8 @@ import { Button } from '../../components/Button';
 import { CubeGlow } from '../../components/CubeGlow';
 import { CubeThumbnail } from '../../components/CubeThumbnail';
 import { createStickers } from '../../components/stickers';
+import { applyMoves } from '../../cube/moves';
+import { parseMoves } from '../../cube/notation';
 import { createSolvedState } from '../../cube/state';
 import { COLOURS } from '../../cube/types';
 import { useSettingsStore } from '../../stores/context';
@@ -19,9 +21,11 @@ import { findPresetId, PALETTE_PRESETS, PRESET_IDS } from '../../stores/palette'
 import type { Palette } from '../../stores/types';
 import { spacing } from '../../theme';
 
-const PREVIEW_CUBE = createStickers(createSolvedState(3));
-const PREVIEW_WIDTH = 108;
-const VIEWPOINTS = ['above', 'below'] as const;
+/** Two opposite views of a solved cube, which together show all six colours. */
+const PREVIEW_CUBES = ['', "x2 y'"].map((rotation) =>
+  createStickers(applyMoves(createSolvedState(3), parseMoves(3, rotation))),
+);
+const PREVIEW_WIDTH = 96;
 
 export function ColourSchemeScreen() {
   const { t } = useTranslation();
@@ -33,10 +37,10 @@ export function ColourSchemeScreen() {
   return (
     <SettingsPage title={t('settings.colourScheme')}>
       <View style={styles.preview}>
-        {VIEWPOINTS.map((viewpoint) => (
-          <View key={viewpoint} style={styles.previewCube}>
+        {PREVIEW_CUBES.map((stickers, index) => (
+          <View key={index} style={styles.previewCube}>
             <CubeGlow />
-            <CubeThumbnail stickers={PREVIEW_CUBE} width={PREVIEW_WIDTH} viewpoint={viewpoint} />
+            <CubeThumbnail stickers={stickers} width={PREVIEW_WIDTH} />
           </View>
         ))}
       </View>
@@ -72,6 +76,6 @@ export function ColourSchemeScreen() {
 
 const styles = StyleSheet.create({
   preview: { flexDirection: 'row', justifyContent: 'center' },
-  previewCube: { padding: spacing.md },
+  previewCube: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   note: { marginVertical: spacing.md },
 });

@@ -55,9 +55,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
   },
-  title: { flexGrow: 1, flexBasis: 90, paddingVertical: spacing.xs },
+  title: { flexGrow: 1, flexBasis: 90, paddingRight: spacing.md },
   shades: { flexDirection: 'row', marginHorizontal: -5 },
   option: {
     width: sizes.touchTarget,

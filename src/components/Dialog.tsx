@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -12,11 +12,13 @@ type Props = {
   message?: string;
   /** Called for Android's back button and the screen reader's escape gesture. */
   onDismiss: () => void;
+  /** Stays in view below `children` that scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A modal card, visible while mounted. */
-export function Dialog({ title, message, onDismiss, children }: Props) {
+export function Dialog({ title, message, onDismiss, footer, children }: Props) {
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -44,6 +46,7 @@ export function Dialog({ title, message, onDismiss, children }: Props) {
               )}
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </Card>
         </SafeAreaView>
       </KeyboardAvoidingView>
@@ -56,5 +59,6 @@ const styles = StyleSheet.create({
   safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screen },
   card: { width: '100%', maxWidth: 400, flexShrink: 1, padding: 0, borderRadius: radii.dialog },
   content: { gap: spacing.md, padding: spacing.screen },
+  footer: { padding: spacing.md, borderTopWidth: 1, borderTopColor: colours.border },
   message: { marginBottom: spacing.xs },
 });

@@ -34,8 +34,10 @@ export function StageCard({ solution, states, moveIndex, onOpen, onJump }: Props
     setIsListOpen(true);
   }
 
+  const closeList = () => setIsListOpen(false);
+
   function jumpToStage({ startIndex }: StageRange) {
-    setIsListOpen(false);
+    closeList();
     onJump(startIndex);
   }
 
@@ -56,7 +58,11 @@ export function StageCard({ solution, states, moveIndex, onOpen, onJump }: Props
         onPress={openList}
       />
       {isListOpen && (
-        <Dialog title={t('player.stages')} onDismiss={() => setIsListOpen(false)}>
+        <Dialog
+          title={t('player.stages')}
+          onDismiss={closeList}
+          footer={<Button label={t('common.close')} variant="secondary" onPress={closeList} />}
+        >
           {stages.map((stage) => (
             <StageRow
               key={stage.id}
@@ -66,11 +72,6 @@ export function StageCard({ solution, states, moveIndex, onOpen, onJump }: Props
               onPress={() => jumpToStage(stage)}
             />
           ))}
-          <Button
-            label={t('common.close')}
-            variant="secondary"
-            onPress={() => setIsListOpen(false)}
-          />
         </Dialog>
       )}
     </>

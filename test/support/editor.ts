@@ -1,9 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeStorage } from '../fakes/storage';
+import { readDrawnStickers, waitForCube } from './cubeView';
+import { loadStores } from './history';
+import { pressControl, renderApp } from './renderApp';
 import { getFaceletLocations } from '../../src/cube/geometry';
 import { FACES } from '../../src/cube/types';
 import type { CubeSize, PartialCubeState } from '../../src/cube/types';
 import en from '../../src/locales/en.json';
+import type { Services } from '../../src/platform/services';
+import { createDraft } from '../../src/stores/draft';
+import type { CubeDraft } from '../../src/stores/types';
 import { listPaints } from '../../tools/harness/editor';
 import type { FaceletPaint } from '../../tools/harness/editor';
 
@@ -45,4 +52,30 @@ export async function paintFacelets(
 export async function enterState(state: PartialCubeState): Promise<void> {
   await openEditor(state.size);
   await paintFacelets(state.size, listPaints(state));
+}
+
+/** Starts the app with `state` as its stored draft, and resumes it. Quicker than `enterState`. */
+export async function resumeDraft(
+  state: PartialCubeState,
+  overrides: Partial<CubeDraft> = {},
+): Promise<Services> {
+  const storage = createFakeStorage();
+  const stores = await loadStores(storage);
+  stores.draft.getState().setDraft({ ...createDraft(state, 'manual'), ...overrides });
+  await waitFor(() => expect(storage.writtenKeys).not.toEqual([]));
+  const services = await renderApp({ storage });
+  await pressControl(/^Resume/);
+  await screen.findByLabelText(en.editor.flatView);
+  return services;
+}
+
+/** The draft that a restart would load. */
+export async function readStoredDraft({ storage }: Services): Promise<CubeDraft | null> {
+  return (await loadStores(storage)).draft.getState().draft;
+}
+
+/** The facelets that the 3D view outlines once it comes to rest. */
+export async function readHighlightedIndices(): Promise<number[]> {
+  await waitForCube();
+  return readDrawnStickers().flatMap(({ isHighlighted }, index) => (isHighlighted ? [index] : []));
 }

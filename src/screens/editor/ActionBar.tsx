@@ -5,11 +5,13 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
 import { useIsCompact } from '../../components/useIsCompact';
-import { spacing } from '../../theme';
+import { colours, radii, sizes, spacing } from '../../theme';
 
 type Props = {
   isFlat: boolean;
@@ -34,11 +36,7 @@ export function ActionBar(props: Props) {
     label: t(isFlat ? 'editor.cubeView' : 'editor.flatView'),
     onPress: onToggleView,
   };
-  const fill = {
-    icon: WandSparkles,
-    label: t('editor.fill', { count: fillableCount }),
-    onPress: onFill,
-  };
+  const fill = { label: t('editor.fill', { count: fillableCount }), onPress: onFill };
   const solveButton = <Button label={t('editor.solve')} onPress={onSolve} style={styles.solve} />;
 
   if (isCompact) {
@@ -46,7 +44,14 @@ export function ActionBar(props: Props) {
       <View style={styles.row}>
         <IconButton isFilled {...clear} />
         <IconButton isFilled {...toggleView} />
-        {fillableCount > 0 && <IconButton isFilled colour="highlight" {...fill} />}
+        {fillableCount > 0 && (
+          <Touchable {...fill} style={styles.compactFill}>
+            <WandSparkles size={sizes.smallIcon} color={colours.highlight} />
+            <AppText variant="label" colour="highlight">
+              +{fillableCount}
+            </AppText>
+          </Touchable>
+        )}
         {solveButton}
       </View>
     );
@@ -58,7 +63,9 @@ export function ActionBar(props: Props) {
         <Button variant="secondary" {...toggleView} />
       </ButtonRow>
       <View style={styles.row}>
-        {fillableCount > 0 && <Button variant="secondary" style={styles.fill} {...fill} />}
+        {fillableCount > 0 && (
+          <Button variant="secondary" icon={WandSparkles} style={styles.fill} {...fill} />
+        )}
         {solveButton}
       </View>
     </>
@@ -68,5 +75,13 @@ export function ActionBar(props: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flexShrink: 1 },
+  compactFill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colours.fill,
+  },
   solve: { flexGrow: 1 },
 });

@@ -41,7 +41,7 @@ function Preview({ state, correction }: { state: PartialCubeState; correction: C
     return correction.faceletIndices.map((index) => {
       const { face, row, column } = getFaceletLocations(state.size)[index];
       const colour = correction.state.facelets[index];
-      const text = t('sticker.label.plain', {
+      const text = t('editor.correction.sticker', {
         face: t(`faces.${face}`),
         row: row + 1,
         column: column + 1,

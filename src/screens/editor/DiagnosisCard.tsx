@@ -26,7 +26,12 @@ export function DiagnosisCard({ diagnosis, editor, solveFlow }: Props) {
       solveDraft({ facelets: handFix.state.facelets });
     };
     return (
-      <HandFixCard handFix={handFix} onContinue={continueAfterFix} onDismiss={dismissVerdict} />
+      <HandFixCard
+        handFix={handFix}
+        isLocated={'isLocated' in error && error.isLocated}
+        onContinue={continueAfterFix}
+        onDismiss={dismissVerdict}
+      />
     );
   }
 

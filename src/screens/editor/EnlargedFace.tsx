@@ -23,7 +23,6 @@ type Props = {
 type StripProps = Pick<Props, 'stickers' | 'face'> & { side: Side; length: number };
 
 const STRIP_THICKNESS = 16;
-const CAPTION_HEIGHT = 22;
 const MAX_GRID_WIDTH = 420;
 
 /** The adjacent row of a neighbouring face, by which the user checks the rotation of `face`. */
@@ -55,10 +54,14 @@ function NeighbourStrip({ stickers, face, side, length }: StripProps) {
 export function EnlargedFace(props: Props) {
   const { stickers, face, availableWidth, availableHeight, onFaceletPress } = props;
   const { t } = useTranslation();
+  // The stage's corner buttons need a margin, either above the grid or beside it.
+  const margin = 2 * sizes.touchTarget;
   const maxWidth = Math.min(availableWidth, MAX_GRID_WIDTH) - 2 * STRIP_THICKNESS;
-  const framedWidth = Math.min(maxWidth, availableHeight - 2 * (STRIP_THICKNESS + CAPTION_HEIGHT));
+  const framedWidth = Math.min(maxWidth, availableHeight - margin);
   const areNeighboursShown = framedWidth >= stickers.size * sizes.touchTarget;
-  const width = areNeighboursShown ? framedWidth : Math.min(availableWidth, availableHeight);
+  const width = areNeighboursShown
+    ? framedWidth
+    : Math.max(0, Math.min(availableWidth - margin, availableHeight));
 
   const renderStrip = (side: Side) =>
     areNeighboursShown && (

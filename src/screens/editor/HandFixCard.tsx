@@ -9,7 +9,13 @@ import { getFaceletLocations } from '../../cube/geometry';
 import type { HandFix } from '../../cube/repair/types';
 import { spacing } from '../../theme';
 
-type Props = { handFix: HandFix; onContinue: () => void; onDismiss: () => void };
+type Props = {
+  handFix: HandFix;
+  /** False when any piece of its type would do as well. */
+  isLocated: boolean;
+  onContinue: () => void;
+  onDismiss: () => void;
+};
 
 function getInstructionKey(handFix: HandFix) {
   if (handFix.kind !== 'twistCorner') return handFix.kind;
@@ -17,7 +23,7 @@ function getInstructionKey(handFix: HandFix) {
 }
 
 /** Names one change to make to the real cube by hand, and how its pieces look afterwards. */
-export function HandFixCard({ handFix, onContinue, onDismiss }: Props) {
+export function HandFixCard({ handFix, isLocated, onContinue, onDismiss }: Props) {
   const { t } = useTranslation();
   const getColourName = useColourName();
   const { slots, state } = handFix;
@@ -50,10 +56,14 @@ export function HandFixCard({ handFix, onContinue, onDismiss }: Props) {
           ))}
         </View>
       ))}
+      <AppText variant="label" colour="textSecondary" style={styles.cause}>
+        {t(isLocated ? 'editor.handFix.cause' : 'editor.handFix.unlocatedCause')}
+      </AppText>
     </NoticeCard>
   );
 }
 
 const styles = StyleSheet.create({
+  cause: { fontWeight: '400' },
   piece: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -27,6 +27,9 @@ export function HoldingDialog({ onDismiss }: { onDismiss: () => void }) {
           </View>
         </View>
       ))}
+      <AppText variant="caption" colour="textSecondary" isCentred>
+        {t('editor.hint.gestures')}
+      </AppText>
       <Button label={t('common.close')} onPress={onDismiss} />
     </Dialog>
   );

@@ -5,6 +5,7 @@ import { ColourLabel } from './ColourLabel';
 import { findHoldingColours } from './holding';
 import { AppText } from '../../components/AppText';
 import { useColourName } from '../../components/useColourName';
+import { getFaceValues, isComplete } from '../../cube/state';
 import type { Face, PartialCubeState } from '../../cube/types';
 
 type Props = {
@@ -19,9 +20,12 @@ export function HoldingInstruction({ state, face, isBrief }: Props) {
   const { t } = useTranslation();
   const getColourName = useColourName();
   const holdingColours = findHoldingColours(state, face);
-  const movement = t(`editor.holding.movement.${face}`);
-  const movementDetail = holdingColours && movement;
-  const detail = face === 'F' ? t('editor.hint.paint') : movementDetail;
+  const isFrontChosen = face === 'F' && !getFaceValues(state, face).includes(null);
+  const movement = t(
+    isFrontChosen ? 'editor.holding.matchFront' : `editor.holding.movement.${face}`,
+  );
+  const hint = t(isComplete(state) ? 'editor.hint.check' : 'editor.hint.paint');
+  const detail = face === 'F' ? hint : holdingColours && movement;
   return (
     <>
       {holdingColours ? (

@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -71,9 +72,14 @@ export function NoticeCard(props: Props) {
       {action && (
         <View style={styles.actionRow}>
           <Touchable {...action} style={styles.action}>
-            <AppText variant="label" colour={colour} style={!isCompact && styles.actionLabel}>
+            <AppText
+              variant="label"
+              colour={colour}
+              style={[styles.actionLabel, !isCompact && styles.largeActionLabel]}
+            >
               {action.label}
             </AppText>
+            {!accessory && <ArrowRight size={sizes.smallIcon} color={colours[colour]} />}
           </Touchable>
           {accessory}
         </View>
@@ -99,10 +105,13 @@ const styles = StyleSheet.create({
   actionRow: { flexDirection: 'row', alignItems: 'center' },
   action: {
     flex: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
   },
-  actionLabel: { fontSize: 15 },
+  actionLabel: { flexShrink: 1 },
+  largeActionLabel: { fontSize: 15 },
   close: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,6 +1,7 @@
 import { computeParity, sumOrientation } from '../arrangement';
 import { getPieceCatalogues, listPlacements } from '../pieceCatalogue';
 import type { Placement } from '../pieceCatalogue';
+import { findScheme } from '../scheme';
 import type { ColourScheme, CubeState } from '../types';
 import { findCentreConflicts, findPieceConflicts } from './conflicts';
 
@@ -41,4 +42,11 @@ export function findSolvabilityFault(
 /** True when `state` holds exactly the corners, edges and centres of `scheme`. */
 export function hasAllPieces(state: CubeState, scheme: ColourScheme): boolean {
   return findPieceConflicts(state, scheme).length === 0 && findCentreConflicts(state).length === 0;
+}
+
+/** The scheme, standard or not, under which moves can solve `state`, or `null` for none. */
+export function findLegalScheme(state: CubeState): ColourScheme | null {
+  const scheme = findScheme(state);
+  if (scheme === null || !hasAllPieces(state, scheme)) return null;
+  return findSolvabilityFault(state, scheme) === null ? scheme : null;
 }

@@ -13,7 +13,7 @@ import {
   mergeFaceletIndices,
 } from './conflicts';
 import { listPieceFixes, locatePieceFix } from './pieceFixes';
-import { findSolvabilityFault, hasAllPieces } from './solvability';
+import { findLegalScheme, findSolvabilityFault } from './solvability';
 import type { ValidationError, ValidationOptions } from './types';
 
 export function listFaceletIndices({ facelets }: PartialCubeState, value: Colour | null): number[] {
@@ -62,11 +62,10 @@ function checkCentres(state: CubeState, expectedScheme: ColourScheme): Validatio
 
 /** Reports a cube that is legal, but only under a non-standard arrangement. */
 function checkScheme(state: CubeState): ValidationError | null {
-  const scheme = findScheme(state);
+  const scheme = findLegalScheme(state);
   if (scheme === null) return null;
   const schemeKind = classifyScheme(scheme);
   if (schemeKind === 'standard') return null;
-  if (!hasAllPieces(state, scheme) || findSolvabilityFault(state, scheme) !== null) return null;
 
   const cornerIndices = getPieceSlots(state.size).corners.flat();
   const faceletIndices =

@@ -19,7 +19,7 @@ export async function updateWorkerBundle(): Promise<void> {
   const header = `${HEADER} Input hash: ${computeHash(expression + lowerForHermes.toString())}`;
   if (readTextIfPresent(filePath)?.startsWith(header)) return;
 
-  const literal = JSON.stringify(await lowerForHermes(expression));
+  const literal = JSON.stringify(lowerForHermes(expression));
   writeFileAtomically(filePath, `${header}\nexport const WORKER_BUNDLE: string = ${literal};\n`);
 }
 

@@ -1,3 +1,4 @@
+import { transformSync } from '@babel/core';
 import { build } from 'esbuild';
 import type { BuildOptions } from 'esbuild';
 
@@ -36,10 +37,8 @@ export async function bundleExpression(entryPath: string): Promise<string> {
  * which all closures in a `for (let …)` loop see the last value. Babel renames `let` and `const`
  * to `var`, and moves a loop body into a function only when a closure captures its variables.
  */
-export async function lowerForHermes(source: string): Promise<string> {
-  // Babel takes 0.5 s to load, and most runs of the generator have nothing to lower.
-  const { transformAsync } = await import('@babel/core');
-  const result = await transformAsync(source, {
+export function lowerForHermes(source: string): string {
+  const result = transformSync(source, {
     cwd: PROJECT_DIRECTORY,
     babelrc: false,
     configFile: false,

@@ -63,7 +63,7 @@ async function createProgram(entryPath: string, input: unknown, tableSize?: Cube
       async ({ name, filePath }) => `"${name}":${quoteAscii(await readFile(filePath, 'latin1'))}`,
     ),
   );
-  const source = await lowerForHermes(await bundleExpression(entryPath));
+  const source = lowerForHermes(await bundleExpression(entryPath));
   return [
     TEXT_ENCODER_SOURCE,
     `var embeddedInput = ${JSON.stringify(input)};`,

@@ -4,7 +4,7 @@ import {
   getFaceletIndex,
   getFaceletLocations,
 } from '../geometry';
-import { getFaceValues } from '../state';
+import { copyFacelets, exchangeFacelets, paintFacelets } from '../paint';
 import { COLOURS, FACES } from '../types';
 import type { Colour, CubeState, Face, Turns } from '../types';
 import type { Conflict } from '../validation/conflicts';
@@ -15,16 +15,6 @@ import type { Mistake } from './types';
 export interface Candidate {
   readonly mistake: Mistake;
   readonly state: CubeState;
-}
-
-function paintFacelets(
-  state: CubeState,
-  indices: readonly number[],
-  colours: readonly Colour[],
-): CubeState {
-  const facelets = state.facelets.slice();
-  indices.forEach((index, offset) => (facelets[index] = colours[offset]));
-  return { size: state.size, facelets };
 }
 
 /** Repaints each facelet of `surplusColour` in a colour that is short. */
@@ -53,19 +43,19 @@ export function listStickerExchanges(
       .filter((second) => otherConflicts.every((conflict) => conflict.includes(second)))
       .map((second) => ({
         mistake: { kind: 'exchangedStickers' },
-        state: paintFacelets(state, [first, second], [facelets[second], facelets[first]]),
+        state: exchangeFacelets(state, [first], [second]),
       }));
   });
 }
 
 function rotateFaceClockwise(state: CubeState, face: Face): CubeState {
-  const { size, facelets } = state;
+  const { size } = state;
   const indices = getFaceFaceletIndices(size, face);
-  const colours = indices.map((index) => {
+  const sources = indices.map((index) => {
     const { row, column } = getFaceletLocations(size)[index];
-    return facelets[getFaceletIndex(size, face, size - 1 - column, row)];
+    return getFaceletIndex(size, face, size - 1 - column, row);
   });
-  return paintFacelets(state, indices, colours);
+  return copyFacelets(state, sources, indices);
 }
 
 const SUCCESSIVE_TURNS: readonly Turns[] = [1, 2, -1];
@@ -84,10 +74,10 @@ export function listFaceExchanges(state: CubeState): Candidate[] {
   return FACES.flatMap((first, firstIndex) =>
     FACES.slice(firstIndex + 1).map((second) => ({
       mistake: { kind: 'exchangedFaces', faces: [first, second] },
-      state: paintFacelets(
+      state: exchangeFacelets(
         state,
-        [first, second].flatMap((face) => getFaceFaceletIndices(state.size, face)),
-        [second, first].flatMap((face) => getFaceValues(state, face)),
+        getFaceFaceletIndices(state.size, first),
+        getFaceFaceletIndices(state.size, second),
       ),
     })),
   );

@@ -37,7 +37,8 @@ function eliminatePieces(options: SlotOptions): SlotOptions {
 
   const narrowed = options.map((placements, slotIndex) => {
     const mask = masks[slotIndex];
-    const narrowedMask = mask & ~repeatedPieces || mask & ~identifiedPieces;
+    const exclusivePieces = mask & ~repeatedPieces;
+    const narrowedMask = exclusivePieces !== 0 ? exclusivePieces : mask & ~identifiedPieces;
     if (hasSingleBit(mask) || narrowedMask === mask) return placements;
     return placements.filter(({ piece }) => narrowedMask & (1 << piece));
   });

@@ -1,6 +1,7 @@
 import { hasLowConfidence } from '../confidence';
 import type { FaceletConfidences } from '../confidence';
 import { createRange, getFaceletLocations, memoiseBySize } from '../geometry';
+import { copyFacelets, exchangeFacelets } from '../paint';
 import { getPieceSlots } from '../pieces';
 import type { Slot } from '../pieces';
 import type { CubeState } from '../types';
@@ -23,12 +24,6 @@ function rotateSlot(slot: Slot, offset: number): Slot {
   return slot.map((_, index) => slot[(index + offset) % slot.length]);
 }
 
-function copyFacelets(state: CubeState, sources: Slot, destinations: Slot): CubeState {
-  const facelets = state.facelets.slice();
-  destinations.forEach((index, offset) => (facelets[index] = state.facelets[sources[offset]]));
-  return { size: state.size, facelets };
-}
-
 function listRotations(state: CubeState, slots: readonly Slot[], offset: number): PieceFix[] {
   return slots.map((slot) => ({
     slots: [slot],
@@ -43,7 +38,7 @@ function listExchanges(state: CubeState, slots: readonly Slot[]): PieceFix[] {
       .flatMap((slot) => createRange(slot.length).map((offset) => rotateSlot(slot, offset)))
       .map((second) => ({
         slots: [first, second],
-        state: copyFacelets(state, first.concat(second), second.concat(first)),
+        state: exchangeFacelets(state, first, second),
       })),
   );
 }

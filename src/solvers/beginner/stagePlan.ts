@@ -57,14 +57,12 @@ function createOperator(size: CubeSize, notation: string, side: number): StageOp
 }
 
 function createStagePlan(size: CubeSize, definition: StageDefinition): StagePlan {
-  const setUpOperators = definition.setUpFaces
-    .split('')
-    .flatMap((setUpFace) =>
-      ['', "'", '2'].map((suffix) => ({
-        ...createOperator(size, setUpFace + suffix, 0),
-        setUpFace,
-      })),
-    );
+  const setUpOperators = definition.setUpFaces.split('').flatMap((setUpFace) =>
+    ['', "'", '2'].map((suffix) => ({
+      ...createOperator(size, setUpFace + suffix, 0),
+      setUpFace,
+    })),
+  );
   const algorithmOperators = createRange(SIDE_COUNT).map((side) =>
     definition.algorithmIds.map((id) => ({
       ...createOperator(size, ALGORITHMS[id], side),

@@ -5,9 +5,9 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { colours } from '../theme';
 
 const STOPS = [
-  { offset: 0.3, opacity: 0.15 },
-  { offset: 0.6, opacity: 0.075 },
-  { offset: 0.82, opacity: 0.022 },
+  { offset: 0.45, opacity: 0.14 },
+  { offset: 0.7, opacity: 0.065 },
+  { offset: 0.87, opacity: 0.018 },
   { offset: 1, opacity: 0 },
 ];
 

@@ -31,16 +31,19 @@ const MAX_ZOOM = 2.5;
 /** In cube widths. The camera is on the positive z axis. */
 export const CAMERA_DISTANCE = 4;
 /** In cube widths. This sphere contains the cube in every orientation and during every turn. */
-export const BOUNDING_RADIUS = Math.sqrt(3) / 2;
+const BOUNDING_RADIUS = Math.sqrt(3) / 2;
+/** The sphere's share of the viewport at zoom 1. The rest is for the glow and for view drags. */
+const VIEWPORT_FILL = 0.91;
 
 export function clampZoom(zoom: number): number {
   return MathUtils.clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
-/** In points. At zoom 1 the bounding sphere touches the nearer edges of the viewport. */
+/** In points. */
 export function getFocalLength({ viewport, zoom }: Projection): number {
   const halfAngle = Math.asin(BOUNDING_RADIUS / CAMERA_DISTANCE);
-  return (zoom * Math.min(viewport.width, viewport.height)) / 2 / Math.tan(halfAngle);
+  const sphereRadius = (VIEWPORT_FILL * Math.min(viewport.width, viewport.height)) / 2;
+  return (zoom * sphereRadius) / Math.tan(halfAngle);
 }
 
 /** The length on screen, in points, of a cube edge at the depth of the cube's centre. */

@@ -26,9 +26,11 @@ export function createCubeGesture(controller: CubeController) {
     })
     .onStart(({ x, y }) => controller.startDrag(touchDown.point, { x, y }))
     .onUpdate(({ x, y }) => controller.moveDrag({ x, y }))
-    .onEnd(({ velocityX, velocityY }, isReleased) =>
-      controller.endDrag(isReleased ? { x: velocityX, y: velocityY } : { x: 0, y: 0 }),
-    );
+    .onEnd(({ x, y, velocityX, velocityY }, isReleased) => {
+      // A second finger cancels the drag, and its event no longer describes the first finger.
+      if (isReleased) controller.moveDrag({ x, y });
+      controller.endDrag(isReleased ? { x: velocityX, y: velocityY } : { x: 0, y: 0 });
+    });
 
   const pinch = Gesture.Pinch()
     .withTestId('cube-pinch')

@@ -6,11 +6,11 @@ import { FACE_BASES, getFaceletLocations } from '../../cube/geometry';
 import { FACES } from '../../cube/types';
 import type { CubeSize, Face } from '../../cube/types';
 
-const DEFAULT_PITCH_DEGREES = 27;
-const DEFAULT_YAW_DEGREES = -31;
+const DEFAULT_PITCH_DEGREES = 28;
+const DEFAULT_YAW_DEGREES = -33;
 
 /** Below this visibility a face is too foreshortened to read. */
-export const MIN_READABLE_VISIBILITY = 0.2;
+const MIN_READABLE_VISIBILITY = 0.2;
 
 function createOrientation(pitchDegrees: number, yawDegrees: number): Quaternion {
   return new Quaternion().setFromEuler(

@@ -1,12 +1,12 @@
 import { BufferGeometry, Group, MathUtils, Matrix4, Mesh, PerspectiveCamera } from 'three';
 import type { Material } from 'three';
+import { shallow } from 'zustand/shallow';
 
 import { createArrowGeometry, createArrowMaterial } from './arrowMesh';
 import { createBodyGeometry, createBodyMaterial } from './bodyMesh';
 import { createTurnUniforms } from './shaderChunks';
 import { createStickerGeometry, createStickerMaterial } from './stickerMesh';
 import type { StickerStyle } from './stickerMesh';
-import { createArrowPaths } from '../arrow';
 import { CAMERA_DISTANCE, getFocalLength } from '../camera';
 import type { Projection } from '../camera';
 import type { CubeFrame } from '../CubeController';
@@ -45,21 +45,18 @@ export class CubeScene {
 
   applyFrame(frame: CubeFrame, style: StickerStyle): void {
     const { stickers, arrowMove, projection } = frame;
-    const { size, orientation } = projection;
     const previousFrame = this.previous?.frame;
-    const isResized = size !== previousFrame?.projection.size;
 
-    if (isResized) replaceGeometry(this.body, createBodyGeometry(size));
+    if (stickers.size !== previousFrame?.stickers.size) {
+      replaceGeometry(this.body, createBodyGeometry(stickers.size));
+    }
     if (stickers !== previousFrame?.stickers || style !== this.previous?.style) {
       replaceGeometry(this.stickers, createStickerGeometry(stickers, style));
     }
     const isArrowOutdated =
-      isResized ||
-      arrowMove !== previousFrame.arrowMove ||
-      orientation !== previousFrame.projection.orientation;
+      arrowMove !== previousFrame?.arrowMove || !shallow(projection, previousFrame.projection);
     if (arrowMove !== null && isArrowOutdated) {
-      const paths = createArrowPaths(size, arrowMove, orientation);
-      replaceGeometry(this.arrow, createArrowGeometry(arrowMove, paths));
+      replaceGeometry(this.arrow, createArrowGeometry(arrowMove, projection));
     }
     this.arrow.visible = arrowMove !== null;
     this.applyRotation(frame);

@@ -1,88 +1,109 @@
-import { BufferGeometry, DoubleSide, Float32BufferAttribute, ShaderMaterial } from 'three';
-import type { Vector3 } from 'three';
+import { PlaneGeometry, ShaderMaterial, Vector2 } from 'three';
+import type { BufferGeometry } from 'three';
 
+import { createInstancedGeometry } from './createInstancedGeometry';
 import { DISTANCE_CHUNK, parseRawColour } from './shaderChunks';
 import type { Move } from '../../../cube/types';
 import { colours } from '../../../theme';
-import { getAxisVector } from '../layerRotation';
+import { createArrowPaths } from '../arrow';
+import { getCubeScreenWidth, projectPoint } from '../camera';
+import type { Projection } from '../camera';
 
-/** The two triangles between points i and i + 1, as [point offset, side of the centre line]. */
-const SEGMENT_CORNERS = [
-  [0, -1],
-  [1, -1],
-  [1, 1],
-  [0, -1],
-  [1, 1],
-  [0, 1],
-];
-const RIBBON_HALF_WIDTH = 0.5;
+/** The arrow's unit is a cubie width, but at most this share of the cube's width. */
+const MAX_UNIT_FRACTION = 0.36;
+const MIN_PARALLEL_SCALE = 0.76;
 
-/** A ribbon one layer wide along each path. The shader cuts the arrow out of it. */
-export function createArrowGeometry(move: Move, paths: readonly Vector3[][]): BufferGeometry {
-  const axis = getAxisVector(move.axis);
-  const headCount = move.turns === 2 ? 2 : 1;
-  const positions: number[] = [];
-  const ribbonValues: number[] = [];
-  for (const path of paths) {
-    const distances = [0];
-    for (let index = 1; index < path.length; index++) {
-      distances.push(distances[index - 1] + path[index].distanceTo(path[index - 1]));
-    }
-    const length = distances[path.length - 1];
-    for (let index = 0; index < path.length - 1; index++) {
-      for (const [offset, side] of SEGMENT_CORNERS) {
-        const across = side * RIBBON_HALF_WIDTH;
-        positions.push(...path[index + offset].clone().addScaledVector(axis, across));
-        ribbonValues.push(length - distances[index + offset], across, length, headCount);
-      }
-    }
-  }
-  return new BufferGeometry()
-    .setAttribute('position', new Float32BufferAttribute(positions, 3))
-    .setAttribute('ribbon', new Float32BufferAttribute(ribbonValues, 4));
+/**
+ * One instance per arrow. Arrows are drawn flat on the screen, so that a head is never
+ * foreshortened. Points are in arrow units from the centre of the viewport, with y upwards.
+ */
+export function createArrowGeometry(move: Move, projection: Projection): BufferGeometry {
+  const { size, orientation, viewport } = projection;
+  const paths = createArrowPaths(size, move, orientation).map((path) =>
+    path.map((point) => {
+      const { x, y } = projectPoint(projection, point);
+      return new Vector2(x - viewport.width / 2, viewport.height / 2 - y);
+    }),
+  );
+  const layerSpacing = paths.length > 1 ? paths[0][2].distanceTo(paths[1][2]) : Infinity;
+  const cubieWidth = getCubeScreenWidth(projection) * Math.min(1 / size, MAX_UNIT_FRACTION);
+  // Parallel arrows shrink towards the spacing of their layers.
+  const unit = Math.max(MIN_PARALLEL_SCALE * cubieWidth, Math.min(cubieWidth, layerSpacing));
+  const getPoints = (index: number) =>
+    paths.map((path) => path[index].divideScalar(unit).toArray());
+  return createInstancedGeometry(new PlaneGeometry(1, 1), {
+    tail: getPoints(0),
+    bend: getPoints(1),
+    tip: getPoints(2),
+    clipScale: paths.map(() => [(2 * unit) / viewport.width, (2 * unit) / viewport.height]),
+    headCount: paths.map(() => [move.turns === 2 ? 2 : 1]),
+  });
 }
 
+const VARYINGS = /* glsl */ `
+  varying vec2 vPoint;
+  flat varying vec2 vTail;
+  flat varying vec2 vBend;
+  flat varying vec2 vTip;
+  flat varying float vHeadCount;
+`;
+
 const VERTEX_SHADER = /* glsl */ `
-  // The distance from the tip, the distance from the centre line, the length and the head count.
-  attribute vec4 ribbon;
-  varying vec4 vRibbon;
+  ${VARYINGS}
+  attribute vec2 tail;
+  attribute vec2 bend;
+  attribute vec2 tip;
+  attribute vec2 clipScale;
+  attribute float headCount;
 
   void main() {
-    vRibbon = ribbon;
-    gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
+    // The quad covers the path, with one unit of margin for the head and the outline.
+    vec2 lowerBound = min(tail, min(bend, tip)) - 1.0;
+    vec2 upperBound = max(tail, max(bend, tip)) + 1.0;
+    vPoint = mix(lowerBound, upperBound, position.xy + 0.5);
+    vTail = tail;
+    vBend = bend;
+    vTip = tip;
+    vHeadCount = headCount;
+    gl_Position = vec4(vPoint * clipScale, 0.0, 1.0);
   }
 `;
 
 const FRAGMENT_SHADER = /* glsl */ `
   ${DISTANCE_CHUNK}
+  ${VARYINGS}
   uniform vec3 fillColour;
   uniform vec3 outlineColour;
-  varying vec4 vRibbon;
 
-  const float OUTLINE_WIDTH = 0.075;
-  const float END_INSET = 0.09;
-  const float SHAFT_HALF_WIDTH = 0.13;
-  const float HEAD_LENGTH = 0.8;
-  const float HEAD_HALF_WIDTH = 0.4;
-  const float HEAD_SPACING = 0.66;
+  const float OUTLINE_WIDTH = 0.1;
+  const float SHAFT_HALF_WIDTH = 0.11;
+  const vec2 HEAD_CORNER = vec2(0.74, 0.4);
+  const float HEAD_SPACING = 0.64;
 
-  // A triangle with its tip at the origin and its base at x = HEAD_LENGTH.
+  // A triangle with its tip at the origin, which widens along x.
   float measureHead(vec2 point) {
     point.y = abs(point.y);
-    vec2 corner = vec2(HEAD_LENGTH, HEAD_HALF_WIDTH);
     float edgeDistance = min(
-      measureSegment(point, vec2(0.0), corner),
-      measureSegment(point, vec2(HEAD_LENGTH, 0.0), corner));
-    bool isInside = point.x < HEAD_LENGTH && point.y * corner.x < point.x * corner.y;
+      measureSegment(point, vec2(0.0), HEAD_CORNER),
+      measureSegment(point, vec2(HEAD_CORNER.x, 0.0), HEAD_CORNER));
+    bool isInside = point.x < HEAD_CORNER.x && point.y * HEAD_CORNER.x < point.x * HEAD_CORNER.y;
     return isInside ? -edgeDistance : edgeDistance;
   }
 
   void main() {
-    vec2 point = vRibbon.xy - vec2(END_INSET, 0.0);
-    vec2 tail = vec2(vRibbon.z - 2.0 * END_INSET - SHAFT_HALF_WIDTH, 0.0);
-    float shaft = measureSegment(point, vec2(0.6 * HEAD_LENGTH, 0.0), tail) - SHAFT_HALF_WIDTH;
-    float rearHead = measureHead(point - vec2((vRibbon.w - 1.0) * HEAD_SPACING, 0.0));
-    float edge = min(shaft, min(measureHead(point), rearHead));
+    vec2 backwards = normalize(vBend - vTip);
+    vec2 offset = vPoint - vTip;
+    vec2 headPoint = vec2(dot(offset, backwards), dot(offset, vec2(-backwards.y, backwards.x)));
+    vec2 rearHeadPoint = headPoint - vec2((vHeadCount - 1.0) * HEAD_SPACING, 0.0);
+    float heads = min(measureHead(headPoint), measureHead(rearHeadPoint));
+
+    vec2 shaftStart = vTail + normalize(vBend - vTail) * SHAFT_HALF_WIDTH;
+    vec2 shaftEnd = vTip + backwards * HEAD_CORNER.x / 2.0;
+    float shaft = min(
+      measureSegment(vPoint, shaftStart, vBend),
+      measureSegment(vPoint, vBend, shaftEnd)) - SHAFT_HALF_WIDTH;
+
+    float edge = min(shaft, heads);
     vec3 colour = mix(outlineColour, fillColour, getCoverage(edge));
     gl_FragColor = vec4(colour, getCoverage(edge - OUTLINE_WIDTH));
   }
@@ -97,9 +118,6 @@ export function createArrowMaterial(): ShaderMaterial {
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
     transparent: true,
-    side: DoubleSide,
-    forceSinglePass: true,
-    // The corners of a turning layer pass through the arrow, and must not hide it.
     depthTest: false,
   });
 }

@@ -14,7 +14,8 @@ export async function processLines<Case>(
     try {
       parsedCase = await parseLine(line);
     } catch (error) {
-      return { errorCode: 'invalidInput', message: getErrorMessage(error) };
+      const message = error instanceof Error ? error.message : String(error);
+      return { errorCode: 'invalidInput', message };
     }
     return processCase(parsedCase);
   }
@@ -30,8 +31,4 @@ export async function processLines<Case>(
     const line = rawLine.trim();
     if (line !== '') process.stdout.write(`${JSON.stringify(await processLine(line))}\n`);
   }
-}
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
 }

@@ -18,7 +18,7 @@ export interface PieceFix {
 /** A cube counts as nearly solved up to this share of mismatched neighbouring facelets. */
 const MAX_NEARLY_SOLVED_MISMATCH_RATIO = 1 / 3;
 /** How many mismatches fewer than every other fix the located fix must leave. */
-const MIN_MISMATCH_MARGIN = 3;
+const MIN_MISMATCH_MARGIN = 4;
 
 function rotateSlot(slot: Slot, offset: number): Slot {
   return slot.map((_, index) => slot[(index + offset) % slot.length]);

@@ -57,20 +57,23 @@ export async function enterState(state: PartialCubeState): Promise<void> {
 /** Starts the app with `state` as its stored draft, and resumes it. Quicker than `enterState`. */
 export async function resumeDraft(
   state: PartialCubeState,
-  overrides: Partial<CubeDraft> = {},
+  draftOverrides: Partial<CubeDraft> = {},
+  serviceOverrides: Partial<Services> = {},
 ): Promise<Services> {
-  const storage = createFakeStorage();
+  const { storage = createFakeStorage() } = serviceOverrides;
   const stores = await loadStores(storage);
-  stores.draft.getState().setDraft({ ...createDraft(state, 'manual'), ...overrides });
-  await waitFor(() => expect(storage.writtenKeys).not.toEqual([]));
-  const services = await renderApp({ storage });
+  stores.draft.getState().setDraft({ ...createDraft(state, 'manual'), ...draftOverrides });
+  await waitFor(async () => expect(await readStoredDraft({ storage })).not.toBeNull());
+  const services = await renderApp({ ...serviceOverrides, storage });
   await pressControl(/^Resume/);
   await screen.findByLabelText(en.editor.flatView);
   return services;
 }
 
 /** The draft that a restart would load. */
-export async function readStoredDraft({ storage }: Services): Promise<CubeDraft | null> {
+export async function readStoredDraft({
+  storage,
+}: Pick<Services, 'storage'>): Promise<CubeDraft | null> {
   return (await loadStores(storage)).draft.getState().draft;
 }
 

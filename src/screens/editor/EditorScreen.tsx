@@ -103,6 +103,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
     );
   }
   const card = renderCard();
+  const isGuideShown = card === null || (!isCompact && diagnosis === null);
 
   return (
     <Screen
@@ -119,7 +120,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
         </>
       }
     >
-      {card === null && (
+      {isGuideShown && (
         <Guide editor={editor} view={view} stickers={stickers} error={emptyFaceletError} />
       )}
       <Stage stickers={stickers} view={view} onFaceletPress={handleFaceletPress} />

@@ -23,7 +23,9 @@ type Props = {
 type StripProps = Pick<Props, 'stickers' | 'face'> & { side: Side; length: number };
 
 const STRIP_THICKNESS = 16;
-const MAX_GRID_WIDTH = 420;
+const MAX_GRID_WIDTH = 400;
+/** Keeps the stickers clear of the stage's corner buttons, vertically or horizontally. */
+const BUTTON_MARGINS = 2 * sizes.touchTarget;
 
 /** The adjacent row of a neighbouring face, by which the user checks the rotation of `face`. */
 function NeighbourStrip({ stickers, face, side, length }: StripProps) {
@@ -50,46 +52,42 @@ function NeighbourStrip({ stickers, face, side, length }: StripProps) {
   );
 }
 
-/** One face with large stickers. Its neighbours give way when the targets would be too small. */
+function NeighbourName({ stickers, face, side }: Omit<StripProps, 'length'>) {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="overline" colour="textMuted" maxFontSizeMultiplier={1.3} aria-hidden>
+      {t(`faces.${getNeighbour(stickers.size, face, side).face}`)}
+    </AppText>
+  );
+}
+
+/** One face with large stickers. Its neighbours are omitted when the targets would be too small. */
 export function EnlargedFace(props: Props) {
   const { stickers, face, availableWidth, availableHeight, onFaceletPress } = props;
-  const { t } = useTranslation();
-  // The stage's corner buttons need a margin, either above the grid or beside it.
-  const margin = 2 * sizes.touchTarget;
-  const maxWidth = Math.min(availableWidth, MAX_GRID_WIDTH) - 2 * STRIP_THICKNESS;
-  const framedWidth = Math.min(maxWidth, availableHeight - margin);
-  const areNeighboursShown = framedWidth >= stickers.size * sizes.touchTarget;
-  const width = areNeighboursShown
-    ? framedWidth
-    : Math.max(0, Math.min(availableWidth - margin, availableHeight));
+  const gridProps = { stickers: getFaceValues(stickers, face), face, onFaceletPress };
+  const width = Math.min(
+    MAX_GRID_WIDTH,
+    availableWidth - 2 * STRIP_THICKNESS,
+    availableHeight - BUTTON_MARGINS,
+  );
 
-  const renderStrip = (side: Side) =>
-    areNeighboursShown && (
-      <NeighbourStrip stickers={stickers} face={face} side={side} length={width} />
-    );
-  const renderCaption = (side: Side) =>
-    areNeighboursShown && (
-      <AppText variant="overline" colour="textMuted" maxFontSizeMultiplier={1.3} aria-hidden>
-        {t(`faces.${getNeighbour(stickers.size, face, side).face}`)}
-      </AppText>
-    );
+  if (width < stickers.size * sizes.touchTarget) {
+    const unframedWidth = Math.min(availableWidth - BUTTON_MARGINS, availableHeight);
+    return <FaceGrid {...gridProps} width={Math.max(0, unframedWidth)} />;
+  }
 
+  const neighbourProps = { stickers, face, length: width };
   return (
     <View style={styles.column}>
-      {renderCaption('top')}
-      {renderStrip('top')}
+      <NeighbourName {...neighbourProps} side="top" />
+      <NeighbourStrip {...neighbourProps} side="top" />
       <View style={styles.row}>
-        {renderStrip('left')}
-        <FaceGrid
-          stickers={getFaceValues(stickers, face)}
-          width={width}
-          face={face}
-          onFaceletPress={onFaceletPress}
-        />
-        {renderStrip('right')}
+        <NeighbourStrip {...neighbourProps} side="left" />
+        <FaceGrid {...gridProps} width={width} />
+        <NeighbourStrip {...neighbourProps} side="right" />
       </View>
-      {renderStrip('bottom')}
-      {renderCaption('bottom')}
+      <NeighbourStrip {...neighbourProps} side="bottom" />
+      <NeighbourName {...neighbourProps} side="bottom" />
     </View>
   );
 }

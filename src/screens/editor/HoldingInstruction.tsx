@@ -15,6 +15,8 @@ type Props = {
   isBrief?: boolean;
 };
 
+const HOLDING_POSITIONS = ['facing', 'top'] as const;
+
 /** How to hold the real cube to read `face`: by centres where they are known, and by movement. */
 export function HoldingInstruction({ state, face, isBrief }: Props) {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ export function HoldingInstruction({ state, face, isBrief }: Props) {
     <>
       {holdingColours ? (
         <View style={styles.colours}>
-          {(['facing', 'top'] as const).map((position) => (
+          {HOLDING_POSITIONS.map((position) => (
             <ColourLabel
               key={position}
               colour={holdingColours[position]}

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createEmptyState, createSolvedState, parseFacelets } from '../../cube/state';
+import { createSolvedState, parseFacelets } from '../../cube/state';
 import { FACES } from '../../cube/types';
 import { createTestWorker } from '../../../test/fakes/worker';
 import { dragEmptySpace, readDrawnStickers, waitForCube } from '../../../test/support/cubeView';
@@ -12,6 +12,7 @@ import {
   resumeDraft,
 } from '../../../test/support/editor';
 import { renderApp } from '../../../test/support/renderApp';
+import { scanFaces } from '../../../test/support/scan';
 
 const SOLVED_STATE = createSolvedState(2);
 
@@ -166,13 +167,12 @@ describe('a scanned cube', () => {
     expect(screen.getByText(/wrong rotation and has been turned to fit: Bottom/)).toBeVisible();
   });
 
-  test('a rescan after Clear gives the Scan screen a stored draft', async () => {
-    const services = await resumeDraft(SOLVED_STATE, createScanOverrides([]));
+  test('a face scanned after Clear appears in the editor', async () => {
+    await resumeDraft(SOLVED_STATE, createScanOverrides([]));
     pressLabel('Clear');
     pressLabel('Scan one face');
     pressLabel('Right face');
-    await waitFor(async () =>
-      expect(await readStoredDraft(services)).toMatchObject(createEmptyState(2)),
-    );
+    await scanFaces(1);
+    expect(await screen.findByRole('radio', { name: 'red' })).toHaveTextContent('4 / 4');
   });
 });

@@ -10,6 +10,7 @@ import { rankCombination, rankOrientation, rankPermutation } from '../shared/ran
 /** Move indices follow `listSolverMoves`: `3 * faceIndex` plus 0, 1 or 2 for U, U2 or U'. */
 export const MOVE_COUNT = 18;
 export const MOVES_PER_FACE = 3;
+export const ALL_MOVES_MASK = (1 << MOVE_COUNT) - 1;
 
 /** Edges 0–3 belong in the U layer, 4–7 in the D layer and 8–11 in the slice between them. */
 export const UP_EDGES = 0;
@@ -25,6 +26,10 @@ export const LAYER_EDGE_GROUP_COUNT = 1680;
 
 export function listSolverMoves(): Move[] {
   return listMoves(3, ['outer']);
+}
+
+export function getFaceIndex(moveIndex: number): number {
+  return Math.floor(moveIndex / MOVES_PER_FACE);
 }
 
 /** True for the moves of the subgroup ⟨U, D, R2, L2, F2, B2⟩, which phase 1 reaches. */

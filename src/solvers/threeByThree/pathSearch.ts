@@ -25,8 +25,11 @@ export interface PathRules {
   readonly minReturnLength: number;
 }
 
-/** `path[length - 1]` is the first move and `path[0]` the last. Returns true to stop the search. */
-export type PathVisitor = (path: readonly number[], length: number) => boolean;
+/** A reused buffer of move indices: `path[length - 1]` is the first move and `path[0]` the last. */
+export type Path = readonly number[];
+
+/** Returns true to stop the search. */
+type PathVisitor = (path: Path, length: number) => boolean;
 
 export interface PathSearch {
   /** A lower bound on the distance of `start` from the goal, or `maxLength + 1` if it is more. */
@@ -42,6 +45,15 @@ export interface PathSearch {
     budget: SearchBudget,
     visitPath: PathVisitor,
   ): boolean;
+  /** Iterative deepening. Returns `null` when no path is accepted before `budget` stops it. */
+  findShortestPath(
+    start: Position,
+    minLength: number,
+    maxLength: number,
+    firstMoveMask: number,
+    budget: SearchBudget,
+    isAccepted: (path: Path, length: number) => boolean,
+  ): number[] | null;
 }
 
 /** The depth-first search that serves all three spaces. One instance is not re-entrant. */
@@ -64,6 +76,12 @@ export function createPathSearch(
   let spendNodes: SearchBudget['spendNodes'];
   let onPath: PathVisitor;
 
+  /**
+   * The hot loop, written out for Hermes. Invariant: `path` holds the moves from the start above
+   * index `remainingLength - 1`, and `key` is `computeKey` of the three coordinates. A child is
+   * visited only when its bit is set in the filter of its remaining length: byte `key & indexMask`,
+   * bit `key >> FILTER_BIT_SHIFT`. A filter has false positives but no false negatives.
+   */
   function visitNode(
     classEntry: number,
     secondRow: number,
@@ -97,35 +115,49 @@ export function createPathSearch(
     return false;
   }
 
+  const findMinLength: PathSearch['findMinLength'] = (start, maxLength) => {
+    const key = computeKey(space, start);
+    const filterBit = key >> FILTER_BIT_SHIFT;
+    let length = maxLength;
+    while (length >= 0 && (filters[length][key & indexMasks[length]] & filterBit) !== 0) length--;
+    return length + 1;
+  };
+
+  const visitPaths: PathSearch['visitPaths'] = (
+    start,
+    length,
+    firstMoveMask,
+    budget,
+    visitPath,
+  ) => {
+    pathLength = length;
+    spendNodes = budget.spendNodes;
+    onPath = visitPath;
+    const key = computeKey(space, start);
+    return visitNode(start[0], start[1], start[2], key, length, firstMoveMask & moveMask);
+  };
+
   return {
-    findMinLength(start, maxLength) {
-      const key = computeKey(space, start);
-      const filterBit = key >> FILTER_BIT_SHIFT;
-      let length = maxLength;
-      while (length >= 0 && (filters[length][key & indexMasks[length]] & filterBit) !== 0) length--;
-      return length + 1;
-    },
-    visitPaths(start, length, firstMoveMask, budget, visitPath) {
-      pathLength = length;
-      spendNodes = budget.spendNodes;
-      onPath = visitPath;
-      return visitNode(
-        start[0],
-        start[1],
-        start[2],
-        computeKey(space, start),
-        length,
-        firstMoveMask & moveMask,
-      );
+    findMinLength,
+    visitPaths,
+    findShortestPath(start, minLength, maxLength, firstMoveMask, budget, isAccepted) {
+      let moveIndices: number[] | null = null;
+      const keepIfAccepted: PathVisitor = (_, length) => {
+        if (isAccepted(path, length)) moveIndices = readPath(path, length);
+        return moveIndices !== null;
+      };
+      for (let length = minLength; length <= maxLength; length++) {
+        if (visitPaths(start, length, firstMoveMask, budget, keepIfAccepted)) break;
+      }
+      return moveIndices;
     },
   };
 }
 
-/** The row of a coordinate after the first `length` moves of a `PathVisitor` path. */
 export function applyPathToRow(
   moveTable: Int32Array,
   row: number,
-  path: readonly number[],
+  path: Path,
   length: number,
 ): number {
   let result = row;
@@ -136,7 +168,7 @@ export function applyPathToRow(
 export function applyPath(
   space: SearchSpace,
   start: Position,
-  path: readonly number[],
+  path: Path,
   length: number,
 ): Position {
   const { classMoves, secondMoves, thirdMoves } = space;
@@ -152,7 +184,7 @@ export function applyPath(
   return [classEntry, secondRow, thirdRow];
 }
 
-/** The move indices of a `PathVisitor` path, first move first. */
-export function readPath(path: readonly number[], length: number): number[] {
+/** A copy of the move indices, first move first. */
+export function readPath(path: Path, length: number): number[] {
   return path.slice(0, length).reverse();
 }

@@ -9,7 +9,7 @@ import { createSearchBudget } from '../shared/searchBudget';
 import type { SearchBudget, SearchLimits } from '../shared/searchBudget';
 import type { Search, Tables } from '../types';
 
-const SEARCH_LIMITS: SearchLimits = { nodeLimit: 120_000, cutoffMs: 3000 };
+const SEARCH_LIMITS: SearchLimits = { nodeLimit: 100_000, cutoffMs: 3000 };
 
 /**
  * Returns the shortest solution found before `budget` stopped the search, or `null` when none has
@@ -31,14 +31,10 @@ export function createThreeByThreeStage(tables: Tables): ThreeByThreeStage {
   return (state, budget, limits = {}) => {
     const maxMoveCount = Math.min(limits.maxMoveCount ?? Infinity, MAX_SOLUTION_LENGTH);
     const views = readViews(state);
-    const optimal = searchShallow(
-      views[0].cubies,
-      Math.min(maxMoveCount, MAX_SHALLOW_LENGTH),
-      budget,
-    );
+    const optimal = searchShallow(views, Math.min(maxMoveCount, MAX_SHALLOW_LENGTH), budget);
     if (optimal !== null) {
       budget.markSolutionFound();
-      return views[0].translateSolution(optimal);
+      return optimal;
     }
     return searchTwoPhase(views, budget, {
       maxMoveCount,

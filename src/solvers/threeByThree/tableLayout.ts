@@ -61,6 +61,8 @@ export interface SearchSpace {
   readonly thirdKeys: Int32Array;
 }
 
+export type SearchSpaces = Readonly<Record<SpaceName, SearchSpace>>;
+
 export type Position = readonly [classEntry: number, secondRow: number, thirdRow: number];
 
 export function createClassEntry(symmetryCoordinate: number): number {
@@ -104,7 +106,7 @@ function expandClassMoves(tables: Tables, name: IntegerTableName): Int32Array {
   return classMoves;
 }
 
-export function loadSearchSpaces(tables: Tables): Record<SpaceName, SearchSpace> {
+export function loadSearchSpaces(tables: Tables): SearchSpaces {
   const decodeRows = (name: IntegerTableName) =>
     decodeTable(tables, name).map((value) => value * MOVE_COUNT);
   const cornerMoves = expandClassMoves(tables, 'cornerClassMoves');

@@ -9,9 +9,9 @@ import type { Tables } from '../types';
 
 /** The base-2 logarithm of the byte count of the filter for each distance, from 0. */
 const FILTER_INDEX_BIT_COUNTS: Readonly<Record<SpaceName, readonly number[]>> = {
-  shallow: [10, 10, 12, 13, 15, 16, 19],
-  phaseOne: [10, 10, 12, 13, 15, 17, 19, 21, 22],
-  phaseTwo: [10, 10, 12, 13, 14, 15, 16, 18, 19, 21, 22],
+  shallow: [10, 10, 12, 13, 15, 16, 18],
+  phaseOne: [10, 10, 12, 13, 15, 17, 19, 21, 23],
+  phaseTwo: [10, 10, 12, 13, 14, 15, 16, 18, 19, 20, 21],
 };
 
 export function generateThreeByThreeTables(): Tables {

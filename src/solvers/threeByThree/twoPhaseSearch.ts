@@ -1,153 +1,87 @@
-import {
-  isPhaseTwoMove,
-  listSolverMoves,
-  MOVE_COUNT,
-  MOVES_PER_FACE,
-  SLICE_EDGES,
-} from './coordinates';
-import {
-  getEdgeGroupRow,
-  getMoveCubies,
-  getPosition,
-  multiplyCubies,
-  SOLVED_CUBIES,
-} from './cubies';
-import type { Cubies } from './cubies';
-import { applyPath, applyPathToRow, createPathSearch, readPath } from './pathSearch';
-import type { PathVisitor } from './pathSearch';
-import type { Position, SearchSpace, SpaceName } from './tableLayout';
+import { ALL_MOVES_MASK, isPhaseTwoMove, listSolverMoves } from './coordinates';
+import { createPathSearch, readPath } from './pathSearch';
+import type { Path } from './pathSearch';
+import { createPhaseTwoSearch } from './phaseTwo';
+import { createStartFactory } from './starts';
+import type { Start } from './starts';
+import type { SearchSpaces } from './tableLayout';
 import type { View } from './views';
 import type { Move } from '../../cube/types';
-import { createMoveMask, mergeMoves } from '../shared/moveSequences';
+import { mergeMoves } from '../shared/moveSequences';
 import type { SearchBudget } from '../shared/searchBudget';
 import type { Tables } from '../types';
 
-const ALL_MOVES = (1 << MOVE_COUNT) - 1;
-const MIN_RETURN_LENGTH = 5;
-const PHASE_TWO_LENGTH_CAP = 11;
-const EXHAUSTIVE_LENGTH = 18;
-const MIN_LENGTH_FOR_PRE_MOVES = 9;
+/** The shortest canonical path that leaves the phase 1 goal and returns, such as R L U2 R L. */
+const PHASE_ONE_RETURN_LENGTH = 5;
 
-interface Variant {
-  readonly preMoves: readonly number[];
-  readonly position: Position;
-  readonly sliceRow: number;
-}
-
-interface Start {
-  readonly view: View;
-  readonly position: Position;
-  readonly preMoveCount: number;
-  readonly variants: readonly Variant[];
-}
+/** Below this length, pre-moves yield too few phase 1 paths to repay their set-up. */
+const MIN_LENGTH_WITH_PRE_MOVES = 9;
 
 export interface LengthLimits {
+  /** Longer solutions are ignored. */
   readonly maxMoveCount: number;
+  /** The search stops at the first solution of at most this length. */
   readonly targetMoveCount: number;
 }
 
-export function createTwoPhaseSearch(tables: Tables, spaces: Record<SpaceName, SearchSpace>) {
+/**
+ * Returns a function that finds ever shorter solutions, by lengthening phase 1 in all views at
+ * once. It ends at the target, when `budget` stops it, or when phase 1 alone reaches the length of
+ * the best solution, which proves that solution optimal.
+ */
+export function createTwoPhaseSearch(tables: Tables, spaces: SearchSpaces) {
   const moves = listSolverMoves();
   const phaseOne = createPathSearch(tables, 'phaseOne', spaces.phaseOne, {
-    moveMask: ALL_MOVES,
-    minReturnLength: MIN_RETURN_LENGTH,
+    moveMask: ALL_MOVES_MASK,
+    minReturnLength: PHASE_ONE_RETURN_LENGTH,
   });
-  const phaseTwo = createPathSearch(tables, 'phaseTwo', spaces.phaseTwo, {
-    moveMask: createMoveMask(moves, isPhaseTwoMove),
-    minReturnLength: 0,
-  });
-  const edgeGroupMoves = spaces.phaseTwo.secondMoves;
-  const solvedSliceRow = getEdgeGroupRow(SOLVED_CUBIES, SLICE_EDGES);
-  const preMovePairs = [3, 6, 12, 15].map((first) =>
-    [first, first + 2].map((index) => ({ preMoves: [index], cubies: getMoveCubies(moves[index]) })),
-  );
+  const searchPhaseTwo = createPhaseTwoSearch(tables, spaces.phaseTwo);
+  const { createPlainStart, createPreMoveStarts } = createStartFactory(tables);
 
-  function createStart(view: View, problems: { preMoves: number[]; cubies: Cubies }[]): Start {
-    return {
-      view,
-      position: getPosition(tables, 'phaseOne', problems[0].cubies),
-      preMoveCount: problems[0].preMoves.length,
-      variants: problems.map(({ preMoves, cubies }) => ({
-        preMoves,
-        position: getPosition(tables, 'phaseTwo', cubies),
-        sliceRow: getEdgeGroupRow(cubies, SLICE_EDGES),
-      })),
-    };
+  /** A path that ends in R2 L was covered by the shorter path that ends in L, with R2 in phase 2. */
+  function isRedundant(path: Path, length: number): boolean {
+    return (
+      length > 1 && moves[path[1]].axis === moves[path[0]].axis && isPhaseTwoMove(moves[path[1]])
+    );
   }
 
   return (views: readonly View[], budget: SearchBudget, limits: LengthLimits): Move[] | null => {
-    let best: Move[] | null = null;
+    let bestSolution: Move[] | null = null;
     let maxLength = limits.maxMoveCount;
-    let isFinished = false;
 
-    function finish(start: Start, variant: Variant, path: readonly number[], length: number) {
-      const outerLength = length + start.preMoveCount;
-      const limit = Math.min(
-        maxLength - outerLength,
-        Math.max(PHASE_TWO_LENGTH_CAP, EXHAUSTIVE_LENGTH - outerLength),
-      );
-      const position = applyPath(spaces.phaseTwo, variant.position, path, length);
-      const minLength = phaseTwo.findMinLength(position, limit);
-      if (minLength > limit) return;
-      const sliceRow = applyPathToRow(edgeGroupMoves, variant.sliceRow, path, length);
-      const accept: PathVisitor = (tail, tailLength) => {
-        if (applyPathToRow(edgeGroupMoves, sliceRow, tail, tailLength) !== solvedSliceRow)
-          return false;
-        best = mergeMoves(
-          3,
-          start.view.translateSolution([
-            ...readPath(path, length),
-            ...readPath(tail, tailLength),
-            ...variant.preMoves,
-          ]),
-        );
-        maxLength = best.length - 1;
-        isFinished = best.length <= limits.targetMoveCount;
-        budget.markSolutionFound();
-        return true;
-      };
-      const mask = length === 0 ? ALL_MOVES : ~(7 << (path[0] - (path[0] % MOVES_PER_FACE)));
-      for (let tailLength = minLength; tailLength <= limit; tailLength++) {
-        if (phaseTwo.visitPaths(position, tailLength, mask, budget, accept)) return;
-      }
-    }
-
-    function searchFrom(start: Start, length: number): boolean {
-      if (phaseOne.findMinLength(start.position, length) > length) return false;
-      return phaseOne.visitPaths(start.position, length, ALL_MOVES, budget, (path) => {
-        if (
-          length > 1 &&
-          moves[path[1]].axis === moves[path[0]].axis &&
-          isPhaseTwoMove(moves[path[1]])
-        )
-          return false;
-        for (const variant of start.variants) {
-          finish(start, variant, path, length);
-          if (isFinished || budget.spendNodes(1)) return true;
+    /** Runs phase 2 after a phase 1 path. Returns true when the whole search is over. */
+    function completePath(start: Start, path: Path, length: number): boolean {
+      if (isRedundant(path, length)) return false;
+      const usedLength = length + start.preMoveCount;
+      for (const variant of start.variants) {
+        const phaseTwoMoves = searchPhaseTwo(variant, path, length, maxLength - usedLength, budget);
+        if (phaseTwoMoves !== null) {
+          const moveIndices = [...readPath(path, length), ...phaseTwoMoves, ...variant.preMoves];
+          bestSolution = mergeMoves(3, start.view.translateSolution(moveIndices));
+          maxLength = bestSolution.length - 1;
+          budget.markSolutionFound();
+          if (bestSolution.length <= limits.targetMoveCount || usedLength > maxLength) return true;
         }
-        return length + start.preMoveCount > maxLength;
-      });
+        if (budget.spendNodes(1)) return true;
+      }
+      return false;
     }
 
-    const starts = views.map((view) => createStart(view, [{ preMoves: [], cubies: view.cubies }]));
-    for (let length = 0; length <= maxLength; length++) {
-      if (length === MIN_LENGTH_FOR_PRE_MOVES) {
-        starts.push(
-          ...views.flatMap((view) =>
-            preMovePairs.map((pair) =>
-              createStart(
-                view,
-                pair.map(({ preMoves, cubies }) => ({
-                  preMoves,
-                  cubies: multiplyCubies(cubies, view.cubies),
-                })),
-              ),
-            ),
-          ),
-        );
-      }
-      if (starts.some((start) => searchFrom(start, length - start.preMoveCount))) break;
+    function searchStart(start: Start, length: number): boolean {
+      return (
+        phaseOne.findMinLength(start.position, length) <= length &&
+        phaseOne.visitPaths(start.position, length, ALL_MOVES_MASK, budget, (path) =>
+          completePath(start, path, length),
+        )
+      );
     }
-    return best;
+
+    const starts = views.map(createPlainStart);
+    for (let usedLength = 0; usedLength <= maxLength; usedLength++) {
+      if (usedLength === MIN_LENGTH_WITH_PRE_MOVES)
+        starts.push(...views.flatMap(createPreMoveStarts));
+      if (starts.some((start) => searchStart(start, usedLength - start.preMoveCount))) break;
+    }
+    return bestSolution;
   };
 }

@@ -1,4 +1,4 @@
-import { listEdgeSlots, listSolverMoves, MOVES_PER_FACE } from './coordinates';
+import { getFaceIndex, listEdgeSlots, listSolverMoves, MOVES_PER_FACE } from './coordinates';
 import { invertCubies } from './cubies';
 import type { Cubies } from './cubies';
 import { applyMoves, invertMoves } from '../../cube/moves';
@@ -14,7 +14,13 @@ export interface View {
   translateSolution(moveIndices: readonly number[]): Move[];
 }
 
-/** Returns a function that lists the six views of a valid state, the state as entered first. */
+/** Views coincide on a symmetric or self-inverse cube. */
+function removeDuplicates(views: readonly View[]): View[] {
+  const keys = views.map(({ cubies }) => JSON.stringify(cubies));
+  return views.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
+/** Returns a function that lists the distinct views of a valid state: at most six. */
 export function createViewReader(): (state: CubeState) => View[] {
   const { corners, centres } = getPieceSlots(3);
   const readCorners = createArrangementReader(3, corners);
@@ -25,7 +31,7 @@ export function createViewReader(): (state: CubeState) => View[] {
 
   return (state) => {
     const enteredFaceIndices = indexFaceColours(readFaceColours(state));
-    return axisRotations.flatMap((rotations) => {
+    const views = axisRotations.flatMap((rotations): View[] => {
       const rotated = applyMoves(state, rotations);
       const faceColours = readFaceColours(rotated);
       const faceIndices = indexFaceColours(faceColours);
@@ -35,7 +41,7 @@ export function createViewReader(): (state: CubeState) => View[] {
       };
       const translateSolution = (moveIndices: readonly number[]) =>
         moveIndices.map((index) => {
-          const faceIndex = enteredFaceIndices[faceColours[Math.floor(index / MOVES_PER_FACE)]];
+          const faceIndex = enteredFaceIndices[faceColours[getFaceIndex(index)]];
           return moves[faceIndex * MOVES_PER_FACE + (index % MOVES_PER_FACE)];
         });
       return [
@@ -46,5 +52,6 @@ export function createViewReader(): (state: CubeState) => View[] {
         },
       ];
     });
+    return removeDuplicates(views);
   };
 }

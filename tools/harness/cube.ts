@@ -28,23 +28,24 @@ export async function holdTouch(app: AppDriver, [start, ...rest]: readonly Scree
   return touch;
 }
 
+async function dragThrough(app: AppDriver, points: readonly ScreenPoint[]): Promise<void> {
+  await (await holdTouch(app, points)).end();
+}
+
 /**
- * Sends the events of consecutive strokes without waiting for the page in between. Otherwise a
- * slow frame of software WebGL would stretch a tap into a long press.
+ * Sends every event without waiting for the page in between. Otherwise a slow frame of software
+ * WebGL would stretch a tap into a long press.
  */
-async function sendStrokes(app: AppDriver, strokes: readonly (readonly ScreenPoint[])[]) {
+async function sendTaps(app: AppDriver, points: readonly ScreenPoint[]): Promise<void> {
   const box = await getCubeBox(app);
   const session = await app.page.createCDPSession();
-  const sendEvent = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: ScreenPoint[]) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: points.map(({ x, y }) => ({ x: box.x + x, y: box.y + y })),
-    });
   await Promise.all(
-    strokes.flatMap(([start, ...rest]) => [
-      sendEvent('touchStart', [start]),
-      ...rest.map((point) => sendEvent('touchMove', [point])),
-      sendEvent('touchEnd', []),
+    points.flatMap(({ x, y }) => [
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ x: box.x + x, y: box.y + y }],
+      }),
+      session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
     ]),
   );
   await session.detach();
@@ -57,24 +58,21 @@ export async function getProjection(app: AppDriver, size: CubeSize, shownFace?: 
 }
 
 export async function tapFacelet(app: AppDriver, size: CubeSize, index: number, shownFace?: Face) {
-  await sendStrokes(app, [[getFaceletPoint(await getProjection(app, size, shownFace), index)]]);
+  await sendTaps(app, [getFaceletPoint(await getProjection(app, size, shownFace), index)]);
 }
 
-/** Swipes single-layer `moves` in the default view, one directly after the other. */
+/** Swipes single-layer `moves` in the default view, without waiting for a snap between them. */
 export async function swipeLayers(app: AppDriver, size: CubeSize, moves: readonly Move[]) {
   const projection = await getProjection(app, size);
-  await sendStrokes(
-    app,
-    moves.map((move) => createSwipePoints(projection, move)),
-  );
+  for (const move of moves) await dragThrough(app, createSwipePoints(projection, move));
 }
 
 export async function dragEmptySpace(app: AppDriver, translation: ScreenPoint): Promise<void> {
-  await sendStrokes(app, [createLinePoints(EMPTY_SPACE_POINT, translation)]);
+  await dragThrough(app, createLinePoints(EMPTY_SPACE_POINT, translation));
 }
 
 export async function doubleTapEmptySpace(app: AppDriver): Promise<void> {
-  await sendStrokes(app, [[EMPTY_SPACE_POINT], [EMPTY_SPACE_POINT]]);
+  await sendTaps(app, [EMPTY_SPACE_POINT, EMPTY_SPACE_POINT]);
 }
 
 /** Moves two fingers symmetrically about the centre, from `startGap` to `endGap` points apart. */

@@ -7,7 +7,7 @@ import { listLayerSwipes } from '../../src/components/cube3d/swipe';
 import { createRange, getFaceletLocations } from '../../src/cube/geometry';
 import type { Move } from '../../src/cube/types';
 
-const SWIPE_STEP_COUNT = 4;
+const SWIPE_STEP_COUNT = 6;
 
 /** The centre of a facelet in the cube's view. Throws when the facelet faces away. */
 export function getFaceletPoint(projection: Projection, faceletIndex: number): ScreenPoint {

@@ -23,7 +23,7 @@ export async function scrambleCube(app: AppDriver, size: CubeSize): Promise<Move
   const previousScramble = await readStoredScramble(app);
   await app.tapControl(app.t('practice.scramble'));
   let scramble = previousScramble;
-  while (scramble === previousScramble) scramble = await readStoredScramble(app);
+  while (scramble === previousScramble || scramble === '') scramble = await readStoredScramble(app);
   return invertMoves(size, parseMoves(size, scramble));
 }
 

@@ -27,6 +27,7 @@ export function RunTimer({ run }: { run: PracticeRun }) {
   return (
     <AppText
       role="timer"
+      testID="run-timer"
       variant="display"
       colour={status === 'idle' ? 'textMuted' : 'text'}
       numberOfLines={1}

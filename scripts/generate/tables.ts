@@ -72,11 +72,6 @@ function writeTables(size: CubeSize, tables: Tables, inputHash: string): void {
 
 /** Generates the tables of `size` in a thread, unless the code that generates them is unchanged. */
 export async function updateTables(size: CubeSize): Promise<void> {
-  // TEMPORARY until every solver has landed.
-  if (!existsSync(path.join(PROJECT_DIRECTORY, `${GENERATORS[size].modulePath}.ts`))) {
-    if (!existsSync(getManifestPath(size))) writeTables(size, {}, '');
-    return;
-  }
   const script = await bundleGenerator(size);
   const inputHash = computeHash(script);
   if (areTablesCurrent(size, inputHash)) return;

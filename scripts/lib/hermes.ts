@@ -23,7 +23,7 @@ export function getHermesBinaryPath(packagePath: string, binaryName: string): st
   return path.join(PROJECT_DIRECTORY, 'node_modules', packagePath, binaryDirectory, binaryName);
 }
 
-const HERMES_PATH = getHermesBinaryPath('hermes-engine-cli', 'hermes');
+export const HERMES_PATH = getHermesBinaryPath('hermes-engine-cli', 'hermes');
 
 /** This Hermes release has no `TextEncoder`. The stand-in handles ASCII only. */
 const TEXT_ENCODER_SOURCE = `

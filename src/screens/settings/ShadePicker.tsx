@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: 2,
   },
-  title: { flexGrow: 1, flexBasis: 90, paddingRight: spacing.md },
+  title: { flexGrow: 1, flexBasis: 90, paddingVertical: spacing.xs, paddingRight: spacing.md },
   shades: { flexDirection: 'row', marginHorizontal: -5 },
   option: {
     width: sizes.touchTarget,

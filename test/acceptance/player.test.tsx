@@ -5,8 +5,8 @@ import { parseMoves } from '../../src/cube/notation';
 import { createSolvedState, isSolved } from '../../src/cube/state';
 import { createTestWorker } from '../fakes/worker';
 import { dragEmptySpace, readDrawnState, readProjection, waitForCube } from '../support/cubeView';
-import { enterState, pressLabel } from '../support/editor';
-import { openPlayer, resumeDraft } from '../support/player';
+import { enterState, pressLabel, resumeDraft } from '../support/editor';
+import { openPlayer } from '../support/player';
 import { createRandomState, createSeededRandom } from '../support/random';
 import { pressControl, renderApp, restartApp } from '../support/renderApp';
 
@@ -147,7 +147,7 @@ describe('solver dialog', () => {
   ])('Retry after %s solves the same draft', async (kind, expectedMessage) => {
     const worker = createTestWorker();
     const solve = jest.fn(worker.solve).mockResolvedValueOnce({ kind });
-    await resumeDraft(FOUR_MOVE_STATE, { worker: { ...worker, solve } });
+    await resumeDraft(FOUR_MOVE_STATE, {}, { worker: { ...worker, solve } });
     await pressControl('Solve');
     await screen.findByText(expectedMessage);
 
@@ -158,7 +158,7 @@ describe('solver dialog', () => {
 
   test('Cancel aborts the search', async () => {
     const solve = jest.fn(() => new Promise(() => undefined));
-    await resumeDraft(FOUR_MOVE_STATE, { worker: { ...createTestWorker(), solve } });
+    await resumeDraft(FOUR_MOVE_STATE, {}, { worker: { ...createTestWorker(), solve } });
     await pressControl('Solve');
 
     await pressControl('Cancel');

@@ -9,7 +9,7 @@ const HOUR_MS = 3_600_000;
 const SESSION_COUNT = 40;
 const SIZE_CYCLE: readonly CubeSize[] = [3, 4, 3, 2, 3, 3, 2, 3];
 const BASE_TIMES_MS = { 2: 21_000, 3: 48_000, 4: 215_000 };
-const SOLVE_TITLES = ['Desk cube', 'The old cube from the attic, second try', 'Mia’s pocket cube'];
+const SOLVE_TITLES = ['Desk cube', 'The old cube from the attic, second try', 'Pocket cube'];
 
 /** Sessions whose times improve over two weeks, and a few saved solves. */
 export function createSampleRecords(): HistoryRecord[] {

@@ -1,4 +1,5 @@
 import { solveWithBeginnerMethod } from './beginner/solver';
+import { createFourByFourSearch } from './fourByFour/solver';
 import { createThreeByThreeSearch } from './threeByThree/solver';
 import { createTwoByTwoSearch } from './twoByTwo/solver';
 import { assertSolves } from './verification';
@@ -7,14 +8,10 @@ import { memoiseBySize } from '../cube/geometry';
 import { isSolved } from '../cube/state';
 import type { CubeSize, CubeState } from '../cube/types';
 
-const createMissingSearch = (): Search => {
-  throw new Error('This solver has not landed yet');
-};
-
 const SEARCH_FACTORIES: Record<CubeSize, (tables: Tables) => Search> = {
   2: createTwoByTwoSearch,
   3: createThreeByThreeSearch,
-  4: createMissingSearch,
+  4: createFourByFourSearch,
 };
 
 /** For callers that neither cancel nor show progress. */

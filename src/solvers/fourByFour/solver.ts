@@ -1,0 +1,73 @@
+import { applyMoves } from '../../cube/moves';
+import { formatMoves, parseMoves } from '../../cube/notation';
+import type { CubeState, Move } from '../../cube/types';
+import { mergeMoves } from '../shared/moveSequences';
+import { createSearchBudget } from '../shared/searchBudget';
+import type { SearchBudget } from '../shared/searchBudget';
+import { createThreeByThreeStage } from '../threeByThree/solver';
+import type { Search, Tables } from '../types';
+import { createReductionModel } from './model';
+import { createNearSolvedSearch, MAX_OPTIMAL_LENGTH } from './nearSolved';
+import { isReduced, toThreeByThree } from './reducedState';
+import { createReductionSearch } from './reduction';
+import { listStages } from './stages';
+
+const REDUCTION_NODE_LIMIT = 280_000;
+const THREE_BY_THREE_NODE_LIMIT = 100_000;
+const CUTOFF_MS = 6000;
+
+const MAX_NEAR_SOLVED_LENGTH = 14;
+
+export function createFourByFourSearch(tables: Tables): Search {
+  const model = createReductionModel();
+  const searchNearSolved = createNearSolvedSearch(model);
+  const searchReductions = createReductionSearch(tables, model);
+  const searchThreeByThree = createThreeByThreeStage(tables);
+
+  /** Finds a complete solution first, and then shortens it until `budget` stops the search. */
+  function solveByReduction(state: CubeState, budget: SearchBudget, targetMoveCount: number) {
+    let bestSolution: Move[] | null = null;
+    const getBestLength = () => bestSolution?.length ?? Infinity;
+
+    function solveLastStage(reduction: readonly Move[], targetLength: number): void {
+      const moves = searchThreeByThree(
+        toThreeByThree(applyMoves(state, reduction)),
+        budget.createStageBudget(THREE_BY_THREE_NODE_LIMIT),
+        {
+          maxMoveCount: getBestLength() - 1 - reduction.length,
+          targetMoveCount: targetLength - reduction.length,
+        },
+      );
+      if (moves === null) return;
+      bestSolution = mergeMoves(4, [...reduction, ...parseMoves(4, formatMoves(moves))]);
+    }
+
+    let shortestReduction: Move[] = [];
+    if (!isReduced(state)) {
+      searchReductions(state, budget.createStageBudget(REDUCTION_NODE_LIMIT), (reduction) => {
+        shortestReduction = reduction;
+        if (bestSolution === null) solveLastStage(reduction, Infinity);
+        return getBestLength() <= targetMoveCount;
+      });
+    }
+    if (!budget.isCancelled() && getBestLength() > targetMoveCount) {
+      solveLastStage(shortestReduction, targetMoveCount);
+    }
+    return bestSolution;
+  }
+
+  return (state, host, { targetMoveCount = 0 } = {}) => {
+    const budget = createSearchBudget(host, {
+      nodeLimit: REDUCTION_NODE_LIMIT + THREE_BY_THREE_NODE_LIMIT,
+      cutoffMs: CUTOFF_MS,
+    });
+    // A reduced cube stays in the 3x3 stage, unless wide moves give an optimal solution.
+    const maxLength = isReduced(state) ? MAX_OPTIMAL_LENGTH : MAX_NEAR_SOLVED_LENGTH;
+    const moves =
+      searchNearSolved(state, maxLength, () => host.isCancelled()) ??
+      solveByReduction(state, budget, targetMoveCount);
+    if (budget.isCancelled()) return null;
+    if (moves === null) throw new Error('Expected a valid 4x4 state, found no solution');
+    return { moves, stages: listStages(moves) };
+  };
+}

@@ -12,10 +12,13 @@ import type { SearchBudget } from '../shared/searchBudget';
 import type { Tables } from '../types';
 
 /** The shortest canonical path that leaves the phase 1 goal and returns, such as R L U2 R L. */
-const PHASE_ONE_RETURN_LENGTH = 5;
+export const PHASE_ONE_RETURN_LENGTH = 5;
 
 /** Below this length, pre-moves yield too few phase 1 paths to repay their set-up. */
 const MIN_LENGTH_WITH_PRE_MOVES = 9;
+
+/** One view is exhaustive by itself, and can be searched to this length within the budget. */
+const MAX_PROOF_LENGTH = 9;
 
 export interface LengthLimits {
   /** Longer solutions are ignored. */
@@ -43,6 +46,14 @@ export function createTwoPhaseSearch(tables: Tables, spaces: SearchSpaces) {
     return (
       length > 1 && moves[path[1]].axis === moves[path[0]].axis && isPhaseTwoMove(moves[path[1]])
     );
+  }
+
+  /** The start that is furthest from the phase 1 goal has the fewest paths to search. */
+  function findFurthestStart(starts: readonly Start[]): Start {
+    const lengths = starts.map(({ position }) =>
+      phaseOne.findMinLength(position, MAX_PROOF_LENGTH),
+    );
+    return starts[lengths.indexOf(Math.max(...lengths))];
   }
 
   return (views: readonly View[], budget: SearchBudget, limits: LengthLimits): Move[] | null => {
@@ -77,10 +88,12 @@ export function createTwoPhaseSearch(tables: Tables, spaces: SearchSpaces) {
     }
 
     const starts = views.map(createPlainStart);
+    const proofStarts = [findFurthestStart(starts)];
     for (let usedLength = 0; usedLength <= maxLength; usedLength++) {
       if (usedLength === MIN_LENGTH_WITH_PRE_MOVES)
         starts.push(...views.flatMap(createPreMoveStarts));
-      if (starts.some((start) => searchStart(start, usedLength - start.preMoveCount))) break;
+      const activeStarts = maxLength <= MAX_PROOF_LENGTH ? proofStarts : starts;
+      if (activeStarts.some((start) => searchStart(start, usedLength - start.preMoveCount))) break;
     }
     return bestSolution;
   };

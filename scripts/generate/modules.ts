@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { deferModules } from './deferModules';
 import { computeHash, readTextIfPresent, writeFileAtomically } from './files';
 import { CUBE_SIZES } from '../../src/cube/types';
 import type { CubeSize } from '../../src/cube/types';
@@ -12,10 +13,20 @@ const HEADER = '// Written by scripts/generate.ts.';
 const TABLE_ASSETS_TYPE =
   'Record<2 | 3 | 4, { name: string; byteCount: number; assetModule: number }[]>';
 
+/** Compiling these at start-up would take longer than the rest of a first 2x2 solve. */
+const DEFERRED_FUNCTIONS = {
+  'src/solvers/threeByThree/solver.ts': 'createThreeByThreeSearch',
+  'src/solvers/fourByFour/solver.ts': 'createFourByFourSearch',
+  'src/solvers/beginner/solver.ts': 'solveWithBeginnerMethod',
+  'src/recognition/resolveScan.ts': 'resolveScan',
+};
+
 /** Writes `workerBundle.ts`, which holds src/worker and everything it imports as one string. */
 export async function updateWorkerBundle(): Promise<void> {
   const filePath = path.join(GENERATED_DIRECTORY, 'workerBundle.ts');
-  const expression = await bundleExpression('src/worker/index.ts');
+  const expression = await bundleExpression('src/worker/index.ts', [
+    deferModules(DEFERRED_FUNCTIONS),
+  ]);
   const header = `${HEADER} Input hash: ${computeHash(expression + lowerForHermes.toString())}`;
   if (readTextIfPresent(filePath)?.startsWith(header)) return;
 

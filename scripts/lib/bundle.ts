@@ -1,6 +1,6 @@
 import { transformSync } from '@babel/core';
 import { build } from 'esbuild';
-import type { BuildOptions } from 'esbuild';
+import type { BuildOptions, Plugin } from 'esbuild';
 
 import { PROJECT_DIRECTORY } from './paths';
 
@@ -20,9 +20,10 @@ export async function bundleScript(options: BuildOptions): Promise<string> {
 }
 
 /** Returns an expression whose value is the exports of `entryPath`. */
-export async function bundleExpression(entryPath: string): Promise<string> {
+export async function bundleExpression(entryPath: string, plugins: Plugin[] = []): Promise<string> {
   const script = await bundleScript({
     entryPoints: [entryPath],
+    plugins,
     format: 'iife',
     globalName: 'bundleExports',
     target: 'es2020',

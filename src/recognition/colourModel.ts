@@ -1,103 +1,120 @@
-import type { CostMatrix, Labels } from './countAssignment';
+import {
+  CLIPPING_LEVEL,
+  computeCovariance,
+  computeGainResponse,
+  convertToLogRgb,
+} from './colourSpace';
+import type { LogRgb, Spread } from './colourSpace';
+import type { CostMatrix } from './countAssignment';
+import {
+  addMatrices,
+  addVectors,
+  computeDeterminant,
+  createCovariance,
+  invertMatrix,
+  measureDeviation,
+  multiplyElements,
+  ONES,
+  scaleVector,
+  transformVector,
+  ZERO,
+} from './matrix';
+import type { Matrix } from './matrix';
 import { getReferenceColours } from './palette';
-import { computeMean, computeSum } from './statistics';
-import type { Rgb, ScanInput } from './types';
+import { computeSum } from './statistics';
+import type { ScanInput } from './types';
+import { getPieceSlots } from '../cube/pieces';
+import { COLOURS } from '../cube/types';
+import type { Vector } from '../cube/types';
 
-/** Red, green and blue as `log(value + BLACK_OFFSET)`, where exposure is close to a shift. */
-type LogRgb = Rgb;
-
-/** Standard deviations in log RGB, along the grey axis and across it. */
-interface Spread {
-  readonly brightness: number;
-  readonly chroma: number;
-}
-
-/** What one cube looks like to one camera. */
+/** What one cube looks like to one camera. A sample is its colour plus the gain of its face. */
 export interface ColourModel {
-  /** In `COLOURS` order, at a gain of zero. */
+  /** In `COLOURS` order. */
   readonly colours: readonly LogRgb[];
   /** The exposure and white balance of each capture. */
-  readonly gains: readonly LogRgb[];
+  readonly gains: readonly Vector[];
+}
+
+/** What is assumed of one colour before the samples are seen. */
+interface ColourPrior {
+  readonly reference: LogRgb;
+  readonly colourPrecision: Matrix;
+  readonly samplePrecision: Matrix;
+  /** The cost of a sample that matches exactly, which is higher for a colour that varies more. */
+  readonly baseCost: number;
 }
 
 export interface Observations {
   readonly samples: readonly LogRgb[];
   readonly faceLength: number;
-  readonly referenceColours: readonly LogRgb[];
+  readonly centreIndices: readonly number[];
+  /** In `COLOURS` order. */
+  readonly priors: readonly ColourPrior[];
 }
 
-/** Damps the noise and the glare of a dark channel, which a plain logarithm would magnify. */
-const BLACK_OFFSET = 40;
-/** From this level a channel only gives a lower bound. */
-const CLIPPING_LEVEL = Math.log(250 + BLACK_OFFSET);
-
-const SAMPLE_SPREAD: Spread = { brightness: 0.15, chroma: 0.06 };
-const COLOUR_SPREAD: Spread = { brightness: 0.4, chroma: 0.2 };
-const FACE_GAIN_SPREAD: Spread = { brightness: 0.3, chroma: 0.08 };
-const MEAN_GAIN_SPREAD: Spread = { brightness: 0.8, chroma: 0.25 };
+/** Between stickers of one colour on one face. */
+const SAMPLE_SPREAD: Spread = { brightness: 0.15, tint: 0.04, haze: 10, noise: 5 };
+/** Between cubes and cameras. */
+const COLOUR_SPREAD: Spread = { brightness: 0.15, tint: 0.1, haze: 30, noise: 15 };
+/** Between the captures of one scan: exposure, then white balance. */
+const FACE_GAIN_COVARIANCE = createCovariance(0.2, 0.07);
+/** Between scans. */
+const SCAN_GAIN_COVARIANCE = createCovariance(0.4, 0.2);
 /** Samples follow Student's t-distribution, so that one reflection cannot move the model. */
 const DEGREES_OF_FREEDOM = 4;
+/** A white centre can carry a logo of any colour, which caps the cost of calling it white. */
+const LOGO_COST = 8;
+/** Cameras disagree on the hues of red and orange, but orange always has more green. */
+const REVERSED_ORANGE_COST = 20;
 
-const ZERO: LogRgb = [0, 0, 0];
+export const FACE_GAIN_PRECISION = invertMatrix(FACE_GAIN_COVARIANCE);
+const SCAN_GAIN_PRECISION = invertMatrix(SCAN_GAIN_COVARIANCE);
 
-const add = (a: LogRgb, b: LogRgb): LogRgb => [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
-const subtract = (a: LogRgb, b: LogRgb): LogRgb => [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
-const multiply = (a: LogRgb, b: LogRgb): LogRgb => [a[0] * b[0], a[1] * b[1], a[2] * b[2]];
-const mapChannels = (a: LogRgb, convert: (value: number) => number): LogRgb => [
-  convert(a[0]),
-  convert(a[1]),
-  convert(a[2]),
-];
+const WHITE = COLOURS.indexOf('W');
+const RED = COLOURS.indexOf('R');
+const ORANGE = COLOURS.indexOf('O');
+const GREEN_CHANNEL = 1;
 
-/** Scales the component along the grey axis and the component across it separately. */
-function scaleComponents(a: LogRgb, brightnessFactor: number, chromaFactor: number): LogRgb {
-  const shift = ((a[0] + a[1] + a[2]) / 3) * (brightnessFactor - chromaFactor);
-  return [a[0] * chromaFactor + shift, a[1] * chromaFactor + shift, a[2] * chromaFactor + shift];
-}
-
-/** The squared Mahalanobis length of `a`. */
-function measureDeviation(a: LogRgb, { brightness, chroma }: Spread): number {
-  const sum = a[0] + a[1] + a[2];
-  const greyPart = (sum * sum) / 3;
-  const total = a[0] * a[0] + a[1] * a[1] + a[2] * a[2];
-  return greyPart / (brightness * brightness) + (total - greyPart) / (chroma * chroma);
-}
-
-function convertToLogRgb(rgb: Rgb): LogRgb {
-  return mapChannels(rgb, (value) => Math.log(value + BLACK_OFFSET));
+function createPrior(reference: LogRgb): ColourPrior {
+  const sampleCovariance = computeCovariance(reference, SAMPLE_SPREAD);
+  return {
+    reference,
+    colourPrecision: invertMatrix(computeCovariance(reference, COLOUR_SPREAD)),
+    samplePrecision: invertMatrix(sampleCovariance),
+    baseCost: Math.log(computeDeterminant(sampleCovariance)) / 2,
+  };
 }
 
 export function createObservations({ size, samples, hasBlackStickers }: ScanInput): Observations {
   return {
     samples: samples.map(convertToLogRgb),
     faceLength: size * size,
-    referenceColours: getReferenceColours(hasBlackStickers).map(convertToLogRgb),
+    centreIndices: getPieceSlots(size).centres.filter((index) => index < samples.length),
+    priors: getReferenceColours(hasBlackStickers).map(convertToLogRgb).map(createPrior),
   };
 }
 
-/** The reference colours under the same `gain` on every face. */
-export function createModel(observations: Observations, gain = ZERO): ColourModel {
-  const { samples, faceLength, referenceColours } = observations;
+/** The reference colours at the same `exposure` on every face. */
+export function createModel(
+  { samples, faceLength, priors }: Observations,
+  exposure = 0,
+): ColourModel {
   return {
-    colours: referenceColours,
-    gains: new Array<LogRgb>(samples.length / faceLength).fill(gain),
+    colours: priors.map(({ reference }) => reference),
+    gains: new Array<Vector>(samples.length / faceLength).fill(scaleVector(ONES, exposure)),
   };
-}
-
-/** The share of a gain that reaches each channel: a black channel stays black at any exposure. */
-function computeGainResponse(colour: LogRgb): LogRgb {
-  return mapChannels(colour, (value) => Math.max(0, 1 - BLACK_OFFSET / Math.exp(value)));
 }
 
 /** Indexed by face, then by colour. */
-function predictColours({ colours, gains }: ColourModel): LogRgb[][] {
+export function predictColours({ colours, gains }: ColourModel): LogRgb[][] {
   const responses = colours.map(computeGainResponse);
   return gains.map((gain) =>
-    colours.map((colour, index) => add(colour, multiply(gain, responses[index]))),
+    colours.map((colour, label) => addVectors(colour, multiplyElements(gain, responses[label]))),
   );
 }
 
-function computeResidual(sample: LogRgb, prediction: LogRgb): LogRgb {
+/** A clipped channel agrees with any brighter prediction. */
+export function computeResidual(sample: LogRgb, prediction: LogRgb): Vector {
   return [
     sample[0] >= CLIPPING_LEVEL && prediction[0] > sample[0] ? 0 : sample[0] - prediction[0],
     sample[1] >= CLIPPING_LEVEL && prediction[1] > sample[1] ? 0 : sample[1] - prediction[1],
@@ -105,107 +122,51 @@ function computeResidual(sample: LogRgb, prediction: LogRgb): LogRgb {
   ];
 }
 
-export function computeCosts(observations: Observations, model: ColourModel): CostMatrix {
-  const predictions = predictColours(model);
-  return observations.samples.map((sample, index) =>
-    predictions[Math.floor(index / observations.faceLength)].map((prediction) => {
-      const deviation = measureDeviation(computeResidual(sample, prediction), SAMPLE_SPREAD);
-      return ((DEGREES_OF_FREEDOM + 3) / 2) * Math.log(1 + deviation / DEGREES_OF_FREEDOM);
-    }),
-  );
+function computeSampleCost(deviation: number): number {
+  return ((DEGREES_OF_FREEDOM + 3) / 2) * Math.log(1 + deviation / DEGREES_OF_FREEDOM);
 }
 
-function computeMeanGain(gains: readonly LogRgb[]): LogRgb {
-  return mapChannels([0, 1, 2], (channel) => computeMean(gains.map((gain) => gain[channel])));
+/** The weight at which least squares minimises `computeSampleCost`. */
+export function computeSampleWeight(deviation: number): number {
+  return (DEGREES_OF_FREEDOM + 3) / (DEGREES_OF_FREEDOM + deviation);
+}
+
+export function computeCosts(observations: Observations, model: ColourModel): CostMatrix {
+  const { samples, faceLength, centreIndices, priors } = observations;
+  const predictions = predictColours(model);
+  const costs = samples.map((sample, index) =>
+    predictions[Math.floor(index / faceLength)].map((prediction, label) => {
+      const { samplePrecision, baseCost } = priors[label];
+      const deviation = measureDeviation(computeResidual(sample, prediction), samplePrecision);
+      return baseCost + computeSampleCost(deviation);
+    }),
+  );
+  for (const index of centreIndices) {
+    costs[index][WHITE] = Math.min(costs[index][WHITE], priors[WHITE].baseCost + LOGO_COST);
+  }
+  return costs;
+}
+
+/** The likeliest gain that the faces have in common. */
+export function estimateScanGain(gains: readonly Vector[]): Vector {
+  const gainSum = gains.reduce((sum, gain) => addVectors(sum, gain), ZERO);
+  const precision = addMatrices(SCAN_GAIN_PRECISION, FACE_GAIN_PRECISION, gains.length);
+  return transformVector(invertMatrix(precision), transformVector(FACE_GAIN_PRECISION, gainSum));
 }
 
 /** The negative log-probability of the model itself. */
-export function computePriorCost({ referenceColours }: Observations, model: ColourModel): number {
-  const meanGain = computeMeanGain(model.gains);
+export function computePriorCost(
+  { priors }: Observations,
+  { colours, gains }: ColourModel,
+): number {
+  const scanGain = estimateScanGain(gains);
   const deviations = [
-    measureDeviation(meanGain, MEAN_GAIN_SPREAD),
-    ...model.gains.map((gain) => measureDeviation(subtract(gain, meanGain), FACE_GAIN_SPREAD)),
-    ...model.colours.map((colour, index) =>
-      measureDeviation(subtract(colour, referenceColours[index]), COLOUR_SPREAD),
+    measureDeviation(scanGain, SCAN_GAIN_PRECISION),
+    ...gains.map((gain) => measureDeviation(addVectors(gain, scanGain, -1), FACE_GAIN_PRECISION)),
+    ...priors.map(({ reference, colourPrecision }, label) =>
+      measureDeviation(addVectors(colours[label], reference, -1), colourPrecision),
     ),
   ];
-  return computeSum(deviations) / 2;
-}
-
-/**
- * One robust Newton step for each parameter: `getParameterIndex` names the one that a sample
- * depends on, and `getResponse` is the derivative of its prediction by that parameter.
- */
-function computeSteps(
-  observations: Observations,
-  model: ColourModel,
-  labels: Labels,
-  priorOffsets: readonly LogRgb[],
-  priorSpread: Spread,
-  getParameterIndex: (face: number, label: number) => number,
-  getResponse: (label: number) => LogRgb,
-): LogRgb[] {
-  const predictions = predictColours(model);
-  const gradients = priorOffsets.map((offset) => applyPrecision(offset, priorSpread, -1));
-  const weightSums = priorOffsets.map(() => 0);
-  observations.samples.forEach((sample, index) => {
-    const face = Math.floor(index / observations.faceLength);
-    const label = labels[index];
-    const residual = computeResidual(sample, predictions[face][label]);
-    const deviation = measureDeviation(residual, SAMPLE_SPREAD);
-    const weight = (DEGREES_OF_FREEDOM + 3) / (DEGREES_OF_FREEDOM + deviation);
-    const gradient = multiply(applyPrecision(residual, SAMPLE_SPREAD, weight), getResponse(label));
-    const parameter = getParameterIndex(face, label);
-    gradients[parameter] = add(gradients[parameter], gradient);
-    weightSums[parameter] += weight;
-  });
-  return gradients.map((gradient, parameter) => {
-    const getStepSize = (component: keyof Spread) =>
-      1 / (weightSums[parameter] / SAMPLE_SPREAD[component] ** 2 + priorSpread[component] ** -2);
-    return scaleComponents(gradient, getStepSize('brightness'), getStepSize('chroma'));
-  });
-}
-
-function applyPrecision(a: LogRgb, { brightness, chroma }: Spread, weight: number): LogRgb {
-  return scaleComponents(a, weight / (brightness * brightness), weight / (chroma * chroma));
-}
-
-export function refineGains(
-  observations: Observations,
-  model: ColourModel,
-  labels: Labels,
-): ColourModel {
-  const responses = model.colours.map(computeGainResponse);
-  const meanGain = computeMeanGain(model.gains);
-  const faceCount = model.gains.length;
-  const shrink = (component: keyof Spread) =>
-    1 / (1 + FACE_GAIN_SPREAD[component] ** 2 / MEAN_GAIN_SPREAD[component] ** 2 / faceCount);
-  const centre = scaleComponents(meanGain, shrink('brightness'), shrink('chroma'));
-  const steps = computeSteps(
-    observations,
-    model,
-    labels,
-    model.gains.map((gain) => subtract(gain, centre)),
-    FACE_GAIN_SPREAD,
-    (face) => face,
-    (label) => responses[label],
-  );
-  return { ...model, gains: model.gains.map((gain, face) => add(gain, steps[face])) };
-}
-
-export function refineColours(
-  observations: Observations,
-  model: ColourModel,
-  labels: Labels,
-): ColourModel {
-  const steps = computeSteps(
-    observations,
-    model,
-    labels,
-    model.colours.map((colour, label) => subtract(colour, observations.referenceColours[label])),
-    COLOUR_SPREAD,
-    (_, label) => label,
-    () => [1, 1, 1],
-  );
-  return { ...model, colours: model.colours.map((colour, label) => add(colour, steps[label])) };
+  const isOrangeReversed = colours[ORANGE][GREEN_CHANNEL] < colours[RED][GREEN_CHANNEL];
+  return computeSum(deviations) / 2 + (isOrangeReversed ? REVERSED_ORANGE_COST : 0);
 }

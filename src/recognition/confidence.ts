@@ -1,6 +1,9 @@
 import { findCheapestTransfers } from './countAssignment';
 import type { CostMatrix, Labels } from './countAssignment';
+import type { Fit } from './fit';
+import type { ScanResult } from './types';
 import { COLOURS } from '../cube/types';
+import type { CubeSize } from '../cube/types';
 
 /** A confidence of 1 is reserved for a facelet that the user painted. */
 const MAX_CONFIDENCE = 0.99;
@@ -12,7 +15,7 @@ const MARGIN_SCALE = 2;
  * A sample's margin is the cost of giving it another colour. When that colour is at `maxCount`,
  * this includes moving one of its samples the other way.
  */
-export function computeConfidences(costs: CostMatrix, labels: Labels, maxCount: number): number[] {
+function computeConfidences(costs: CostMatrix, labels: Labels, maxCount: number): number[] {
   const { extraCosts } = findCheapestTransfers(costs, labels);
   const isFull = COLOURS.map(
     (_, colour) => labels.filter((label) => label === colour).length >= maxCount,
@@ -26,4 +29,12 @@ export function computeConfidences(costs: CostMatrix, labels: Labels, maxCount: 
     const confidence = 1 / (1 + Math.exp((NEUTRAL_MARGIN - Math.min(...margins)) / MARGIN_SCALE));
     return Math.min(MAX_CONFIDENCE, Math.round(confidence * 100) / 100);
   });
+}
+
+export function createResult(size: CubeSize, { labels, costs }: Fit): ScanResult {
+  return {
+    facelets: labels.map((label) => COLOURS[label]),
+    faceletConfidences: computeConfidences(costs, labels, size * size),
+    rotatedFaces: [],
+  };
 }

@@ -1,17 +1,13 @@
-import {
-  computeCosts,
-  computePriorCost,
-  createModel,
-  refineColours,
-  refineGains,
-} from './colourModel';
+import { computeCosts, computePriorCost, createModel } from './colourModel';
 import type { ColourModel, Observations } from './colourModel';
 import { assignByCount, sumCosts } from './countAssignment';
 import type { CostMatrix, Labels } from './countAssignment';
 import { classifyByHsv } from './hsvRule';
+import { refineColours, refineGains } from './modelRefinement';
 import { findMinimum } from './statistics';
 import type { ScanInput } from './types';
 import { COLOURS } from '../cube/types';
+import type { Colour } from '../cube/types';
 
 /** Labels, and the colour model that explains the samples best under them. */
 export interface Fit {
@@ -23,8 +19,15 @@ export interface Fit {
 }
 
 const MAX_ITERATION_COUNT = 6;
+const STEPS_PER_ITERATION = 3;
+/** The gains settle first, so that the colours do not absorb the exposure. */
 const INITIAL_GAIN_STEP_COUNT = 3;
-const STEPS_PER_ITERATION = 2;
+/** One bright and one dim start, as natural logarithms. */
+const START_EXPOSURES = [0.3, -0.5];
+
+export function findBestFit<Candidate extends Fit>(fits: readonly Candidate[]): Candidate {
+  return findMinimum(fits, ({ totalCost }) => totalCost);
+}
 
 /** Alternates between estimating the model and `assignLabels`, until the labels are stable. */
 export function refineFit(
@@ -47,22 +50,34 @@ export function refineFit(
   }
 }
 
+function swapLabels(labels: Labels, first: Colour, second: Colour): Labels {
+  const a = COLOURS.indexOf(first);
+  const b = COLOURS.indexOf(second);
+  return labels.map((label) => (label === a || label === b ? a + b - label : label));
+}
+
 /** The best of several starts, with no colour on more than size² samples. */
 export function fitByCount(input: ScanInput, observations: Observations): Fit {
   const assignLabels = (costs: CostMatrix) => assignByCount(costs, observations.faceLength);
-  const fitFrom = (labels: Labels, start: ColourModel) => {
-    let model = start;
-    for (let step = 0; step < INITIAL_GAIN_STEP_COUNT; step++)
+  function fitFrom(labels: Labels, startModel = createModel(observations)): Fit {
+    let model = startModel;
+    for (let step = 0; step < INITIAL_GAIN_STEP_COUNT; step++) {
       model = refineGains(observations, model, labels);
+    }
     return refineFit(observations, { labels, model }, assignLabels);
-  };
-  const ruleLabels = classifyByHsv(input).map((colour) => COLOURS.indexOf(colour));
-  const fits = [
-    fitFrom(ruleLabels, createModel(observations)),
-    ...[0, -0.6].map((exposure) => {
-      const model = createModel(observations, [exposure, exposure, exposure]);
+  }
+
+  const best = findBestFit([
+    fitFrom(classifyByHsv(input).map((colour) => COLOURS.indexOf(colour))),
+    ...START_EXPOSURES.map((exposure) => {
+      const model = createModel(observations, exposure);
       return fitFrom(assignLabels(computeCosts(observations, model)), model);
     }),
-  ];
-  return findMinimum(fits, ({ totalCost }) => totalCost);
+  ]);
+  // A fit can group the samples correctly and still confuse the names of two groups.
+  return findBestFit([
+    best,
+    fitFrom(swapLabels(best.labels, 'R', 'O')),
+    fitFrom(swapLabels(best.labels, 'W', 'Y')),
+  ]);
 }

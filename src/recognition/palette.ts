@@ -2,14 +2,14 @@ import type { Rgb } from './types';
 import { COLOURS } from '../cube/types';
 import type { Colour } from '../cube/types';
 
-/** The customary shades of physical stickers. They are independent of the display palette. */
+/** Physical stickers as a camera typically sees them. They are independent of the display palette. */
 const STANDARD_PALETTE: Readonly<Record<Colour, Rgb>> = {
-  W: [240, 240, 240],
-  Y: [240, 220, 30],
-  R: [183, 18, 40],
-  O: [255, 88, 20],
-  B: [0, 70, 173],
-  G: [0, 155, 72],
+  W: [210, 215, 225],
+  Y: [200, 200, 60],
+  R: [170, 30, 35],
+  O: [230, 90, 40],
+  B: [25, 75, 165],
+  G: [35, 150, 85],
 };
 const BLACK_STICKER: Rgb = [25, 25, 25];
 

@@ -1,28 +1,26 @@
 import { createObservations } from './colourModel';
 import type { Observations } from './colourModel';
-import { computeConfidences } from './confidence';
+import { createResult } from './confidence';
 import { sumCosts } from './countAssignment';
-import type { Labels } from './countAssignment';
 import { listPlausibleRotations } from './faceRotations';
-import { fitByCount, refineFit } from './fit';
+import { findBestFit, fitByCount, refineFit } from './fit';
 import type { Fit } from './fit';
 import { assignByPiece, findSolvableLabels } from './pieceAssignment';
 import { findLikeliestScheme, getStandardScheme } from './schemes';
 import type { SchemeChoice } from './schemes';
-import { findMinimum } from './statistics';
 import type { ScanInput, ScanResult } from './types';
 import { getFaceletCount } from '../cube/geometry';
-import type { Permutation } from '../cube/moves';
-import { COLOURS } from '../cube/types';
-import type { CubeSize, Face } from '../cube/types';
+import { applyPermutation } from '../cube/moves';
+import type { CubeSize } from '../cube/types';
 
-/** The evidence that real pieces may overrule: about one clearly seen pair of stickers. */
-const MAX_PIECE_COST = 20;
+// Costs are negative log-likelihoods. Relabelling one clearly seen sticker costs about 10.
+
+/** The evidence that may be overruled to make every piece a real one. */
+const MAX_PIECE_COST = 25;
 /** Much less for twist, flip and parity, which a real cube can have wrong. */
 const MAX_SOLVABILITY_COST = 4;
-
-/** The cost that rotating faces must save on a cube that is solvable as captured. */
-const MIN_ROTATION_GAIN = 6;
+/** The cost that rotating faces must save on a cube that can also be read without it. */
+const MIN_ROTATION_SAVING = 6;
 
 interface PieceFit extends Fit {
   readonly isSolvable: boolean;
@@ -35,55 +33,40 @@ function fitByPiece(observations: Observations, start: Fit, scheme: SchemeChoice
     { model: start.model, labels: assignByPiece(start.costs, solved) },
     (costs) => assignByPiece(costs, solved),
   );
+  const totalCost = fit.totalCost + priorCost;
   const labels = findSolvableLabels(fit.costs, solved, fit.labels);
-  const extraCost = labels
-    ? sumCosts(fit.costs, labels) - sumCosts(fit.costs, fit.labels)
-    : Infinity;
-  const totalCost = fit.totalCost + priorCost + Math.min(extraCost, MAX_SOLVABILITY_COST);
-  return labels && extraCost <= MAX_SOLVABILITY_COST
-    ? { ...fit, labels, totalCost, isSolvable: true }
-    : { ...fit, totalCost, isSolvable: false };
+  if (labels !== null) {
+    const extraCost = sumCosts(fit.costs, labels) - sumCosts(fit.costs, fit.labels);
+    if (extraCost <= MAX_SOLVABILITY_COST) {
+      return { ...fit, labels, totalCost: totalCost + extraCost, isSolvable: true };
+    }
+  }
+  return { ...fit, totalCost: totalCost + MAX_SOLVABILITY_COST, isSolvable: false };
 }
 
 function fitAnyScheme(size: CubeSize, observations: Observations, countFit: Fit): PieceFit {
   const standardFit = fitByPiece(observations, countFit, getStandardScheme(size, countFit.costs));
   if (standardFit.labels.join() === countFit.labels.join()) return standardFit;
   const otherFit = fitByPiece(observations, countFit, findLikeliestScheme(size, countFit.costs));
-  return findMinimum([standardFit, otherFit], ({ totalCost }) => totalCost);
+  return findBestFit([standardFit, otherFit]);
 }
 
-function permute<Value>(values: readonly Value[], permutation: Permutation): Value[] {
-  return permutation.map((source) => values[source]);
-}
-
-/** The solvable cubes that rotating some of the captures gives, at a cost below `maxCost`. */
-function listRotatedFits(
-  size: CubeSize,
-  observations: Observations,
-  countFit: Fit,
-  maxCost: number,
-) {
+/** The solvable cubes that rotating some of the captures gives. */
+function listRotatedFits(size: CubeSize, observations: Observations, countFit: Fit) {
   const scheme = getStandardScheme(size, countFit.costs);
   return listPlausibleRotations(countFit.labels, scheme.solved)
     .filter(({ rotatedFaces }) => rotatedFaces.length > 0)
-    .map(({ rotatedFaces, permutation }) => ({
-      rotatedFaces,
-      fit: fitByPiece(
-        { ...observations, samples: permute(observations.samples, permutation) },
-        { ...countFit, costs: permute(countFit.costs, permutation) },
+    .map(({ rotatedFaces, permutation }) => {
+      const rotate = <Value>(facelets: readonly Value[]) =>
+        applyPermutation({ size, facelets }, permutation).facelets;
+      const fit = fitByPiece(
+        { ...observations, samples: rotate(observations.samples) },
+        { ...countFit, costs: rotate(countFit.costs) },
         scheme,
-      ),
-    }))
-    .filter(({ fit }) => fit.isSolvable && fit.totalCost < maxCost);
-}
-
-function createResult(size: CubeSize, fit: Fit, rotatedFaces: readonly Face[] = []): ScanResult {
-  const labels: Labels = fit.labels;
-  return {
-    facelets: labels.map((label) => COLOURS[label]),
-    faceletConfidences: computeConfidences(fit.costs, labels, size * size),
-    rotatedFaces,
-  };
+      );
+      return { ...fit, rotatedFaces };
+    })
+    .filter(({ isSolvable }) => isSolvable);
 }
 
 /**
@@ -101,18 +84,16 @@ export function resolveScan(input: ScanInput): ScanResult {
   const countFit = fitByCount(input, observations);
   const pieceFit = fitAnyScheme(size, observations, countFit);
   const maxCost = countFit.totalCost + MAX_PIECE_COST;
-  const hasRealPieces = pieceFit.totalCost < maxCost;
-  if (pieceFit.isSolvable && pieceFit.totalCost < countFit.totalCost + MIN_ROTATION_GAIN)
-    return createResult(size, pieceFit);
+  const unrotatedResult = createResult(size, pieceFit.totalCost < maxCost ? pieceFit : countFit);
 
-  const rotatedFits = listRotatedFits(
-    size,
-    observations,
-    countFit,
-    Math.min(maxCost, pieceFit.isSolvable ? pieceFit.totalCost - MIN_ROTATION_GAIN : Infinity),
+  const maxRotatedCost = pieceFit.isSolvable
+    ? Math.min(maxCost, pieceFit.totalCost - MIN_ROTATION_SAVING)
+    : maxCost;
+  // No rotation can cost less than the fit that ignores pieces.
+  if (maxRotatedCost < countFit.totalCost) return unrotatedResult;
+  const rotatedFits = listRotatedFits(size, observations, countFit).filter(
+    ({ totalCost }) => totalCost < maxRotatedCost,
   );
-  if (rotatedFits.length === 1) {
-    return createResult(size, rotatedFits[0].fit, rotatedFits[0].rotatedFaces);
-  }
-  return createResult(size, hasRealPieces ? pieceFit : countFit);
+  if (rotatedFits.length !== 1) return unrotatedResult;
+  return { ...createResult(size, rotatedFits[0]), rotatedFaces: rotatedFits[0].rotatedFaces };
 }

@@ -32,10 +32,12 @@ export function FacePrompt({ draft, face, heldFace }: Props) {
       })
     : t(`sticker.faceLabel.${face}`);
   const instruction = t(`scan.prompt.${guide.instruction}`);
-  const isTopUnchanged = rotations.length > 0 && rotations.every(({ axis }) => axis === 'y');
+  const isTopUnchanged = rotations.every(({ axis }) => axis === 'y');
   const grip = topColour
-    ? t('scan.prompt.keepOnTop', { colour: getColourName(topColour) })
-    : isTopUnchanged && t('scan.prompt.keepSameTop');
+    ? t(isTopUnchanged ? 'scan.prompt.keepOnTop' : 'scan.prompt.endOnTop', {
+        colour: getColourName(topColour),
+      })
+    : rotations.length > 0 && isTopUnchanged && t('scan.prompt.keepSameTop');
   useAnnouncement([title, instruction, grip].filter(Boolean).join('\n'));
 
   const detailProps = {

@@ -28,19 +28,25 @@ export function FaceStrip({ draft, face, isBusy, onSelect }: Props) {
     <View style={styles.row}>
       {SCAN_ORDER.map((step) => {
         const isScanned = isFaceScanned(draft, step);
-        return (
+        const label = t(isScanned ? 'scan.thumbnail.scanned' : 'scan.thumbnail.pending', {
+          face: t(`sticker.faceLabel.${step}`),
+        });
+        const grid = <FaceGrid stickers={getFaceValues(stickers, step)} width={gridWidth} />;
+        return isScanned || step === findNextFace(draft) ? (
           <Touchable
             key={step}
-            label={t(isScanned ? 'scan.thumbnail.scanned' : 'scan.thumbnail.pending', {
-              face: t(`sticker.faceLabel.${step}`),
-            })}
+            label={label}
             aria-selected={step === face}
-            disabled={!isScanned && step !== findNextFace(draft)}
-            onPress={() => !isBusy && onSelect(step)}
+            disabled={isBusy}
+            onPress={() => onSelect(step)}
             style={[styles.thumbnail, step === face && styles.current]}
           >
-            <FaceGrid stickers={getFaceValues(stickers, step)} width={gridWidth} />
+            {grid}
           </Touchable>
+        ) : (
+          <View key={step} accessible role="img" aria-label={label} style={styles.thumbnail}>
+            {grid}
+          </View>
         );
       })}
     </View>

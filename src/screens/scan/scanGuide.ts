@@ -5,7 +5,6 @@ import { STANDARD_SCHEME } from '../../cube/state';
 import { FACES } from '../../cube/types';
 import type { Colour, Face, Move, PartialCubeState } from '../../cube/types';
 import { SCAN_ORDER } from '../../recognition/scanOrder';
-import type { CubeDraft } from '../../stores/types';
 
 /** The whole-cube rotations that bring each face to the front, the right way up for its capture. */
 const ROTATIONS_FROM_FRONT: Readonly<Record<Face, string>> = {
@@ -57,9 +56,13 @@ function addExpectedCentres(state: PartialCubeState): PartialCubeState {
   };
 }
 
-function chooseInstruction(draft: CubeDraft, face: Face, isInSequence: boolean): Instruction {
-  if (face === 'F' && draft.facelets.every((colour) => colour === null)) {
-    return draft.size === 3 ? 'first' : 'firstAnySide';
+function chooseInstruction(
+  state: PartialCubeState,
+  face: Face,
+  isInSequence: boolean,
+): Instruction {
+  if (face === 'F' && state.facelets.every((colour) => colour === null)) {
+    return state.size === 3 ? 'first' : 'firstAnySide';
   }
   if (!isInSequence) return `fromFront.${face}`;
   if (face === 'U') return 'next.top';
@@ -67,11 +70,15 @@ function chooseInstruction(draft: CubeDraft, face: Face, isInSequence: boolean):
 }
 
 /** `heldFace` is the face last accepted on this screen, or `null` when the grip is unknown. */
-export function createScanGuide(draft: CubeDraft, face: Face, heldFace: Face | null): ScanGuide {
-  const { size } = draft;
+export function createScanGuide(
+  state: PartialCubeState,
+  face: Face,
+  heldFace: Face | null,
+): ScanGuide {
+  const { size } = state;
   const isInSequence = heldFace === SCAN_ORDER[SCAN_ORDER.indexOf(face) - 1];
   const start = applyMoves(
-    addExpectedCentres(draft),
+    addExpectedCentres(state),
     parseMoves(size, isInSequence ? ROTATIONS_FROM_FRONT[heldFace] : ''),
   );
   const rotations = parseMoves(
@@ -82,7 +89,7 @@ export function createScanGuide(draft: CubeDraft, face: Face, heldFace: Face | n
   return {
     start,
     rotations,
-    instruction: chooseInstruction(draft, face, isInSequence),
+    instruction: chooseInstruction(state, face, isInSequence),
     frontColour: size === 3 ? facelets[getCentreIndex('F')] : null,
     topColour: size === 3 ? facelets[getCentreIndex('U')] : null,
   };

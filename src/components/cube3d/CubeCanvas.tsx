@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,11 +12,14 @@ import { useSettingsStore } from '../../stores/context';
 /** expo-gl resizes or restores its buffers some frames after React Native reports the cause. */
 const SURFACE_CHANGE_FRAME_COUNT = 4;
 
-type SceneProps = { controller: CubeController; scene: CubeScene; stickerStyle: StickerStyle };
+type Props = { controller: CubeController; onFirstFrame: () => void };
 
-function SceneContent({ controller, scene, stickerStyle }: SceneProps) {
+type SceneProps = Props & { scene: CubeScene; stickerStyle: StickerStyle };
+
+function SceneContent({ controller, onFirstFrame, scene, stickerStyle }: SceneProps) {
   const invalidate = useThree((state) => state.invalidate);
   const canvasSize = useThree((state) => state.size);
+  const hasDrawn = useRef(false);
 
   useEffect(() => controller.subscribe(() => invalidate()), [controller, invalidate]);
   useEffect(() => invalidate(), [invalidate, stickerStyle]);
@@ -29,14 +32,19 @@ function SceneContent({ controller, scene, stickerStyle }: SceneProps) {
     return () => subscription.remove();
   }, [invalidate, canvasSize.width, canvasSize.height]);
   useEffect(() => () => scene.dispose(), [scene]);
-  useFrame(() => scene.applyFrame(controller.getFrame(), stickerStyle));
+  useFrame(() => {
+    scene.applyFrame(controller.getFrame(), stickerStyle);
+    if (!hasDrawn.current) onFirstFrame();
+    hasDrawn.current = true;
+  });
 
   // eslint-disable-next-line react/no-unknown-property -- `primitive` is an element of fiber.
   return <primitive object={scene.root} />;
 }
 
 /** The GL view and its gestures. It draws a frame only when `controller` reports a change. */
-export const CubeCanvas = memo(function CubeCanvas({ controller }: { controller: CubeController }) {
+export const CubeCanvas = memo(function CubeCanvas(props: Props) {
+  const { controller } = props;
   const palette = useSettingsStore(({ settings }) => settings.palette);
   const areLettersShown = useSettingsStore(({ settings }) => settings.areLettersShown);
   const stickerStyle = useMemo(() => ({ palette, areLettersShown }), [palette, areLettersShown]);
@@ -49,7 +57,7 @@ export const CubeCanvas = memo(function CubeCanvas({ controller }: { controller:
         {/* fiber's own responder would compete with the gestures for each touch. */}
         <View style={styles.canvas}>
           <Canvas testID="cube-canvas" frameloop="demand" camera={scene.camera} flat>
-            <SceneContent controller={controller} scene={scene} stickerStyle={stickerStyle} />
+            <SceneContent {...props} scene={scene} stickerStyle={stickerStyle} />
           </Canvas>
         </View>
       </View>

@@ -131,10 +131,19 @@ describe('a drag on a face', () => {
     expect(tween.run.durationMs).toBeLessThanOrEqual(300);
   });
 
-  test('is no move when a pinch interrupts it', () => {
+  test('is still a move when a second finger lands late in it', () => {
     const onLayerTurn = jest.fn();
     const { controller, dragRightLayer } = createController({ onLayerTurn });
     dragRightLayer(100);
+    controller.handlePinch(1.1);
+    controller.endDrag(AT_REST);
+    expect(onLayerTurn.mock.calls).toEqual([[parseMove(3, 'R')]]);
+  });
+
+  test('is no move when it is the start of a pinch', () => {
+    const onLayerTurn = jest.fn();
+    const { controller, dragRightLayer } = createController({ onLayerTurn });
+    dragRightLayer(15);
     controller.handlePinch(1.1);
     controller.endDrag(AT_REST);
     expect(onLayerTurn).not.toHaveBeenCalled();

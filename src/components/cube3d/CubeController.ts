@@ -145,7 +145,8 @@ export class CubeController implements CubeViewHandle {
   }
 
   handlePinch(scaleChange: number): void {
-    this.cancelLayerDrag();
+    // A thumb that lands before the other one lifts is a pinch too, and must not drop that turn.
+    if (this.drag?.kind === 'layer') this.endDrag({ x: 0, y: 0 });
     this.orbit.scaleZoom(scaleChange);
   }
 

@@ -10,7 +10,7 @@ import type { CubeSize, Face } from '../../cube/types';
 
 export const THUMBNAIL_EXTENT = 100;
 /** A still cube needs less room than the bounding sphere. */
-const THUMBNAIL_ZOOM = 1.1;
+export const THUMBNAIL_ZOOM = 1.1;
 const STICKER_HALF_WIDTH = 0.43;
 const STICKER_RADIUS = 0.19;
 

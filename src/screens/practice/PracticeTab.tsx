@@ -20,7 +20,7 @@ import { createStickers } from '../../components/stickers';
 import { SuccessBurst } from '../../components/SuccessBurst';
 import { useIsCompact } from '../../components/useIsCompact';
 import { isSolved } from '../../cube/state';
-import { usePracticeStore, useSettingsStore } from '../../stores/context';
+import { useBestTimeMs, usePracticeStore, useSettingsStore } from '../../stores/context';
 import { createSession, getRunStatus, getUndoMove } from '../../stores/practiceRun';
 import { spacing } from '../../theme';
 
@@ -37,23 +37,31 @@ export function PracticeTab() {
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const { cubeRef, celebratedRunId, solverDialog, ...actions } = usePracticeActions();
   const { size } = run.cube;
+  const bestTimeMs = useBestTimeMs(size);
   usePreloadTables(size);
 
   const stickers = useMemo(() => createStickers(run.cube), [run.cube]);
   const status = getRunStatus(run);
   const session = createSession(run);
   const isInProgress = status === 'scrambled' || status === 'running';
-  // On a short screen a hint may not take space from a timed solve.
-  const isHintShown = !areTurnButtonsShown && !(isCompact && isInProgress);
+  const isSpaceScarce = isCompact && isInProgress;
+  const isHintShown = !areTurnButtonsShown && !isSpaceScarce;
+  const isSizePickerShown = !(areTurnButtonsShown && isSpaceScarce);
 
   return (
     <View style={[styles.tab, isCompact && styles.compactTab]}>
       <View style={[styles.section, styles.header]}>
-        <SizePicker
-          value={size}
-          onChange={(nextSize) => nextSize !== size && actions.resetCube(nextSize)}
-        />
-        {session ? <ResultCard run={run} session={session} /> : <RunCounters run={run} />}
+        {isSizePickerShown && (
+          <SizePicker
+            value={size}
+            onChange={(nextSize) => nextSize !== size && actions.resetCube(nextSize)}
+          />
+        )}
+        {session ? (
+          <ResultCard run={run} session={session} bestTimeMs={bestTimeMs} />
+        ) : (
+          <RunCounters run={run} bestTimeMs={bestTimeMs} />
+        )}
       </View>
 
       <View style={styles.stage}>

@@ -9,21 +9,22 @@ import { Card } from '../../components/Card';
 import { formatDuration } from '../../components/formatDuration';
 import { IconButton } from '../../components/IconButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatMoves } from '../../cube/notation';
 import { useServices } from '../../platform/services';
-import { useBestTimeMs } from '../../stores/context';
 import type { PracticeRun } from '../../stores/practiceRun';
 import type { SavedSession } from '../../stores/types';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
-type Props = { run: PracticeRun; session: SavedSession };
+type Props = { run: PracticeRun; session: SavedSession; bestTimeMs: number | null };
 
-export function ResultCard({ run, session }: Props) {
+export function ResultCard({ run, session, bestTimeMs }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { shareText } = useServices();
   const { size, scramble, elapsedMs, moveCount, assisted } = session;
   // History already holds this session, so the best time is its own when it set the record.
-  const isNewBest = useBestTimeMs(size) === elapsedMs && !assisted;
+  const isNewBest = bestTimeMs === elapsedMs && !assisted;
   const values = { size, time: formatDuration(elapsedMs), count: moveCount };
   useAnnouncement(t('practice.result.announcement', values));
 
@@ -39,7 +40,7 @@ export function ResultCard({ run, session }: Props) {
   return (
     <Card tone="success" style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.title}>
+        <View style={[styles.title, !isCompact && styles.centredTitle]}>
           <AppText variant="counter" colour="accentBright" role="heading">
             {t('practice.result.solved')}
           </AppText>
@@ -48,7 +49,7 @@ export function ResultCard({ run, session }: Props) {
         </View>
         <IconButton icon={ShareIcon} label={t('common.share')} onPress={shareResult} />
       </View>
-      <RunCounters run={run} />
+      <RunCounters run={run} bestTimeMs={isNewBest ? null : bestTimeMs} />
     </Card>
   );
 }
@@ -63,4 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  // The margin balances the share button.
+  centredTitle: { justifyContent: 'center', marginLeft: sizes.touchTarget - spacing.md },
 });

@@ -1,6 +1,7 @@
 import { parseMove, parseMoves } from '../../../src/cube/notation';
-import { getProjection, holdTouch, swipeLayers } from '../../harness/cube';
+import { dragEmptySpace, getProjection, holdTouch, swipeLayers } from '../../harness/cube';
 import { createSwipePoints } from '../../harness/cubeInput';
+import { followSteps } from '../../harness/player';
 import { openPractice, scrambleCube, solveScramble } from '../../harness/practice';
 import type { Scenario } from '../types';
 
@@ -34,5 +35,18 @@ export const runScenario: Scenario = async (app, capture) => {
   await app.tapControl(app.t('player.next'));
   await capture('help');
   await app.tapControl(app.t('common.back'));
+  await dragEmptySpace(app, { x: 60, y: -90 });
   await capture('assisted');
+
+  await app.tapControl(app.t('practice.help'));
+  await app.waitForText(app.t('player.step', { step: 0, total: '' }));
+  await followSteps(app, 2);
+  await app.tapControl(app.t('common.done'));
+  await capture('assisted-result');
+
+  await app.startApp({ solver: 'slow' });
+  await openPractice(app, 3);
+  await scrambleCube(app, 3);
+  await app.tapControl(app.t('practice.help'));
+  await capture('help-searching');
 };

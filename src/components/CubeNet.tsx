@@ -19,9 +19,9 @@ type Props = {
   onFaceletPress?: (faceletIndex: number) => void;
 };
 
-const COLUMN_COUNT = 4;
+export const NET_COLUMN_COUNT = 4;
 const ROW_COUNT = 3;
-export const NET_ASPECT_RATIO = COLUMN_COUNT / ROW_COUNT;
+export const NET_ASPECT_RATIO = NET_COLUMN_COUNT / ROW_COUNT;
 
 /** In reading order, which is also the screen reader's order. */
 const NET_CELLS: readonly { face: Face; row: number; column: number }[] = [
@@ -38,7 +38,7 @@ const GRID_TO_CELL_RATIO = 0.92;
 /** The six faces, unfolded. */
 export function CubeNet({ stickers, width, selectedFace, onFacePress, onFaceletPress }: Props) {
   const { t } = useTranslation();
-  const cellWidth = width / COLUMN_COUNT;
+  const cellWidth = width / NET_COLUMN_COUNT;
   return (
     <View style={{ width, height: cellWidth * ROW_COUNT }}>
       {NET_CELLS.map(({ face, row, column }) => {

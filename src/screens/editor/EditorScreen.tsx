@@ -150,6 +150,6 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  controls: { flexShrink: 1, gap: spacing.sm, paddingHorizontal: spacing.screen },
   compactControls: { gap: 6, paddingHorizontal: spacing.sm },
 });

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -39,19 +39,16 @@ type Props = {
   onDismiss: () => void;
 };
 
-const MAX_WINDOW_FRACTION = 0.38;
-
 export function NoticeCard(props: Props) {
   const { tone, title, message, children, action, accessory, onDismiss } = props;
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   const { Icon, colour } = TONES[tone];
 
   useAnnouncement(`${title}\n${message}`);
 
   return (
-    <Card tone={tone} style={[styles.card, { maxHeight }]}>
+    <Card tone={tone} style={styles.card}>
       <ScrollView
         key={message}
         persistentScrollbar
@@ -96,7 +93,7 @@ export function NoticeCard(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: 'hidden' },
+  card: { flexShrink: 1, padding: 0, overflow: 'hidden' },
   content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   contentWithoutAction: { paddingBottom: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: 28 },

@@ -171,7 +171,7 @@ function buildEdgeTables(conjugators: readonly Conjugator[]) {
   };
 }
 
-export interface CoordinateTables {
+interface CoordinateTables {
   readonly values: Readonly<Record<IntegerTableName, ArrayLike<number>>>;
   readonly twistStabilisers: SymmetryClasses['stabilisers'];
   readonly cornerStabilisers: SymmetryClasses['stabilisers'];

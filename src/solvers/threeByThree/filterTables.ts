@@ -11,7 +11,7 @@ import {
 import type { Position, SearchSpace } from './tableLayout';
 import type { SymmetryClasses } from '../shared/symmetry';
 
-export interface FilterSpecification {
+interface FilterSpecification {
   readonly space: SearchSpace;
   readonly goal: Position;
   readonly moveIndices: readonly number[];

@@ -18,7 +18,7 @@ export const MAX_SOLUTION_LENGTH = 22;
 /** Stands in for the distances beyond the generated filters. */
 const ALL_PASS_FILTER = Uint8Array.of(0x7f);
 
-export interface PathRules {
+interface PathRules {
   /** The moves that a path may use. */
   readonly moveMask: number;
   /** A path that is at the goal with fewer moves left than this, but not 0, is abandoned. */

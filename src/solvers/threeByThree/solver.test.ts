@@ -30,10 +30,10 @@ function solveAndReplay(state, options?, host = STOPPED_CLOCK_HOST) {
 }
 
 /** Solves `state` and returns the progress reports, of which there is one for each poll. */
-function recordProgress(state, overrides = {}) {
+function recordProgress(state) {
   const fractions = [];
   const reportProgress = (fraction) => fractions.push(fraction);
-  solveAndReplay(state, undefined, { ...STOPPED_CLOCK_HOST, reportProgress, ...overrides });
+  solveAndReplay(state, undefined, { ...STOPPED_CLOCK_HOST, reportProgress });
   return fractions;
 }
 
@@ -139,6 +139,13 @@ describe('limits', () => {
     expect(solveAndReplay(randomState, undefined, host)).toEqual(expectedMoves);
   });
 
+  test('a target lifts the node limit, so that only the cutoff ends an unreachable one', () => {
+    let timeMs = 0;
+    const host = { ...UNATTENDED_HOST, getTimeMs: () => (timeMs += 20) };
+    solveAndReplay(randomState, { targetMoveCount: 1 }, host);
+    expect(timeMs).toBeGreaterThanOrEqual(3000);
+  });
+
   test('progress ascends from 0 to 1', () => {
     const fractions = recordProgress(randomState);
     expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
@@ -148,7 +155,8 @@ describe('limits', () => {
 
   test('returns the best solution so far at the 3 s cutoff', () => {
     let timeMs = 0;
-    recordProgress(randomState, { getTimeMs: () => (timeMs += 100) });
+    const host = { ...UNATTENDED_HOST, getTimeMs: () => (timeMs += 100) };
+    solveAndReplay(randomState, undefined, host);
     const startMs = 100;
     expect(timeMs - startMs).toBe(3000);
   });

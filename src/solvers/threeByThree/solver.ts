@@ -6,10 +6,12 @@ import type { LengthLimits } from './twoPhaseSearch';
 import { createViewReader } from './views';
 import type { CubeState, Move } from '../../cube/types';
 import { createSearchBudget } from '../shared/searchBudget';
-import type { SearchBudget, SearchLimits } from '../shared/searchBudget';
+import type { SearchBudget } from '../shared/searchBudget';
 import type { Search, Tables } from '../types';
 
-const SEARCH_LIMITS: SearchLimits = { nodeLimit: 100_000, cutoffMs: 3000 };
+/** Just under 0.5 s on the benchmark engine. */
+const NODE_LIMIT = 90_000;
+const CUTOFF_MS = 3000;
 
 /**
  * Returns the shortest solution found before `budget` stopped the search, or `null` when none has
@@ -46,7 +48,8 @@ export function createThreeByThreeStage(tables: Tables): ThreeByThreeStage {
 export function createThreeByThreeSearch(tables: Tables): Search {
   const solveStage = createThreeByThreeStage(tables);
   return (state, host, options) => {
-    const budget = createSearchBudget(host, SEARCH_LIMITS);
+    const nodeLimit = options?.targetMoveCount === undefined ? NODE_LIMIT : Infinity;
+    const budget = createSearchBudget(host, { nodeLimit, cutoffMs: CUTOFF_MS });
     const moves = solveStage(state, budget, options);
     if (budget.isCancelled()) return null;
     if (moves === null) throw new Error('Expected a valid 3x3 state, found no solution');

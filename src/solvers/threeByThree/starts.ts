@@ -23,7 +23,7 @@ export interface Start {
   readonly variants: readonly Variant[];
 }
 
-export interface StartFactory {
+interface StartFactory {
   createPlainStart(view: View): Start;
   /** One start for each side face. R and R' differ by a phase 2 move, so they share a start. */
   createPreMoveStarts(view: View): Start[];

@@ -80,7 +80,7 @@ export function computeKey(
   return classEntry ^ space.secondKeys[secondRow + symmetry] ^ space.thirdKeys[thirdRow + symmetry];
 }
 
-export function decodeTable(tables: Tables, name: IntegerTableName): Int32Array {
+function decodeTable(tables: Tables, name: IntegerTableName): Int32Array {
   return decodeIntegers(tables[name], DIGIT_COUNTS[name]);
 }
 

@@ -53,7 +53,7 @@ export interface Observations {
 }
 
 /** Between stickers of one colour on one face. */
-const SAMPLE_SPREAD: Spread = { brightness: 0.15, tint: 0.04, haze: 10, noise: 5 };
+const SAMPLE_SPREAD: Spread = { brightness: 0.12, tint: 0.04, haze: 15, noise: 5 };
 /** Between cubes and cameras. */
 const COLOUR_SPREAD: Spread = { brightness: 0.15, tint: 0.1, haze: 30, noise: 15 };
 /** Between the captures of one scan: exposure, then white balance. */

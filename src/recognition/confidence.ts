@@ -8,7 +8,7 @@ import type { CubeSize } from '../cube/types';
 /** A confidence of 1 is reserved for a facelet that the user painted. */
 const MAX_CONFIDENCE = 0.99;
 /** The cost margin that gives a confidence of one half. */
-const NEUTRAL_MARGIN = 2;
+const NEUTRAL_MARGIN = 1.5;
 const MARGIN_SCALE = 2;
 
 /**

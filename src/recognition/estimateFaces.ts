@@ -1,6 +1,6 @@
 import { createObservations } from './colourModel';
 import { createResult } from './confidence';
-import { fitByCount } from './fit';
+import { listCountFits } from './fit';
 import type { ScanInput, ScanResult } from './types';
 
 /**
@@ -8,5 +8,6 @@ import type { ScanInput, ScanResult } from './types';
  * Each further face improves the estimate of the earlier ones.
  */
 export function estimateFaces(input: ScanInput): ScanResult {
-  return createResult(input.size, fitByCount(input, createObservations(input)));
+  const [best] = listCountFits(input, createObservations(input));
+  return createResult(input.size, best);
 }

@@ -25,8 +25,8 @@ const INITIAL_GAIN_STEP_COUNT = 3;
 /** One bright and one dim start, as natural logarithms. */
 const START_EXPOSURES = [0.3, -0.5];
 
-export function findBestFit<Candidate extends Fit>(fits: readonly Candidate[]): Candidate {
-  return findMinimum(fits, ({ totalCost }) => totalCost);
+export function haveSameLabels(a: Fit, b: Fit): boolean {
+  return a.labels.join() === b.labels.join();
 }
 
 /** Alternates between estimating the model and `assignLabels`, until the labels are stable. */
@@ -56,8 +56,8 @@ function swapLabels(labels: Labels, first: Colour, second: Colour): Labels {
   return labels.map((label) => (label === a || label === b ? a + b - label : label));
 }
 
-/** The best of several starts, with no colour on more than size² samples. */
-export function fitByCount(input: ScanInput, observations: Observations): Fit {
+/** The distinct fits from several starts, best first. No colour has more than size² samples. */
+export function listCountFits(input: ScanInput, observations: Observations): Fit[] {
   const assignLabels = (costs: CostMatrix) => assignByCount(costs, observations.faceLength);
   function fitFrom(labels: Labels, startModel = createModel(observations)): Fit {
     let model = startModel;
@@ -67,17 +67,19 @@ export function fitByCount(input: ScanInput, observations: Observations): Fit {
     return refineFit(observations, { labels, model }, assignLabels);
   }
 
-  const best = findBestFit([
+  const fits = [
     fitFrom(classifyByHsv(input).map((colour) => COLOURS.indexOf(colour))),
     ...START_EXPOSURES.map((exposure) => {
       const model = createModel(observations, exposure);
       return fitFrom(assignLabels(computeCosts(observations, model)), model);
     }),
-  ]);
+  ];
   // A fit can group the samples correctly and still confuse the names of two groups.
-  return findBestFit([
-    best,
-    fitFrom(swapLabels(best.labels, 'R', 'O')),
-    fitFrom(swapLabels(best.labels, 'W', 'Y')),
-  ]);
+  const { labels } = findMinimum(fits, ({ totalCost }) => totalCost);
+  fits.push(fitFrom(swapLabels(labels, 'R', 'O')), fitFrom(swapLabels(labels, 'W', 'Y')));
+
+  fits.sort((a, b) => a.totalCost - b.totalCost);
+  return fits.filter(
+    (fit, index) => fits.findIndex((other) => haveSameLabels(fit, other)) === index,
+  );
 }

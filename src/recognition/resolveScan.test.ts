@@ -2,27 +2,20 @@ import * as fc from 'fast-check';
 
 import { estimateFaces } from './estimateFaces';
 import { resolveScan } from './resolveScan';
+import { JAPANESE_SCHEME, recolour, rotateFace, rotatePiece } from '../../test/support/mistakes';
 import { createRandomState, createSeededRandom } from '../../test/support/random';
-import { EFFECTS, rotateFace, simulateScan } from '../../test/support/scanSimulator';
+import { EFFECTS, simulateScan } from '../../test/support/scanSimulator';
 import { LOW_CONFIDENCE_THRESHOLD } from '../cube/confidence';
 import { createRange, getFaceletIndex } from '../cube/geometry';
 import { applyMoves } from '../cube/moves';
 import { parseMoves } from '../cube/notation';
 import { getPieceSlots } from '../cube/pieces';
-import { createSolvedState } from '../cube/state';
+import { createSolvedState, STANDARD_SCHEME } from '../cube/state';
 import { COLOURS, CUBE_SIZES } from '../cube/types';
 
 const createScrambled = (size) => createRandomState(size, createSeededRandom(size));
 const simulate = (state, options?) => simulateScan(state, createSeededRandom(1), options);
 const readFacelets = (state, options?) => resolveScan(simulate(state, options)).facelets;
-
-function cycleFacelets(state, indices) {
-  const facelets = [...state.facelets];
-  indices.forEach((index, position) => {
-    facelets[index] = state.facelets[indices[(position + 1) % indices.length]];
-  });
-  return { size: state.size, facelets };
-}
 
 /** Moves the samples at two indices `share` of the way towards each other. */
 function blendSamples(input, first, second, share) {
@@ -60,17 +53,17 @@ describe.each(CUBE_SIZES)('size %i', (size) => {
 
   test('a really twisted corner is read as it is', () => {
     for (const corner of getPieceSlots(size).corners.slice(0, 3)) {
-      const state = cycleFacelets(createScrambled(size), corner);
+      const state = rotatePiece(createScrambled(size), corner, 1);
       expect(readFacelets(state)).toEqual(state.facelets);
     }
   });
 
   test.each([
-    ['Japanese', { B: 'Y', Y: 'B' }],
-    ['mirrored', { R: 'O', O: 'R' }],
-  ])('a %s arrangement is read as it is', (_, substitutes) => {
-    const facelets = createScrambled(size).facelets.map((colour) => substitutes[colour] ?? colour);
-    expect(readFacelets({ size, facelets })).toEqual(facelets);
+    ['Japanese', JAPANESE_SCHEME],
+    ['mirrored', { ...STANDARD_SCHEME, R: 'O', L: 'R' }],
+  ])('a %s arrangement is read as it is', (_, scheme) => {
+    const state = recolour(createScrambled(size), scheme);
+    expect(readFacelets(state)).toEqual(state.facelets);
   });
 
   test('black stickers are read in place of white ones', () => {
@@ -122,7 +115,7 @@ describe.each(CUBE_SIZES)('size %i', (size) => {
 });
 
 test('a really flipped edge is read as it is', () => {
-  const state = cycleFacelets(createScrambled(3), getPieceSlots(3).edges[0]);
+  const state = rotatePiece(createScrambled(3), getPieceSlots(3).edges[0], 1);
   expect(readFacelets(state)).toEqual(state.facelets);
 });
 

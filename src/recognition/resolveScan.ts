@@ -3,11 +3,12 @@ import type { Observations } from './colourModel';
 import { createResult } from './confidence';
 import { sumCosts } from './countAssignment';
 import { listPlausibleRotations } from './faceRotations';
-import { findBestFit, fitByCount, refineFit } from './fit';
+import { haveSameLabels, listCountFits, refineFit } from './fit';
 import type { Fit } from './fit';
 import { assignByPiece, findSolvableLabels } from './pieceAssignment';
 import { findLikeliestScheme, getStandardScheme } from './schemes';
 import type { SchemeChoice } from './schemes';
+import { findMinimum } from './statistics';
 import type { ScanInput, ScanResult } from './types';
 import { getFaceletCount } from '../cube/geometry';
 import { applyPermutation } from '../cube/moves';
@@ -44,11 +45,21 @@ function fitByPiece(observations: Observations, start: Fit, scheme: SchemeChoice
   return { ...fit, totalCost: totalCost + MAX_SOLVABILITY_COST, isSolvable: false };
 }
 
-function fitAnyScheme(size: CubeSize, observations: Observations, countFit: Fit): PieceFit {
-  const standardFit = fitByPiece(observations, countFit, getStandardScheme(size, countFit.costs));
-  if (standardFit.labels.join() === countFit.labels.join()) return standardFit;
-  const otherFit = fitByPiece(observations, countFit, findLikeliestScheme(size, countFit.costs));
-  return findBestFit([standardFit, otherFit]);
+/** The best fit with real pieces, under any colour arrangement. `countFits` has the best first. */
+function fitAnyScheme(size: CubeSize, observations: Observations, countFits: Fit[]): PieceFit {
+  const [best, ...alternatives] = countFits;
+  const fitStandard = (start: Fit) =>
+    fitByPiece(observations, start, getStandardScheme(size, start.costs));
+  const standardFit = fitStandard(best);
+  if (haveSameLabels(standardFit, best)) return standardFit;
+  return findMinimum(
+    [
+      standardFit,
+      ...alternatives.map(fitStandard),
+      fitByPiece(observations, best, findLikeliestScheme(size, best.costs)),
+    ],
+    ({ totalCost }) => totalCost,
+  );
 }
 
 /** The solvable cubes that rotating some of the captures gives. */
@@ -81,14 +92,14 @@ export function resolveScan(input: ScanInput): ScanResult {
     );
   }
   const observations = createObservations(input);
-  const countFit = fitByCount(input, observations);
-  const pieceFit = fitAnyScheme(size, observations, countFit);
+  const countFits = listCountFits(input, observations);
+  const [countFit] = countFits;
+  const pieceFit = fitAnyScheme(size, observations, countFits);
   const maxCost = countFit.totalCost + MAX_PIECE_COST;
   const unrotatedResult = createResult(size, pieceFit.totalCost < maxCost ? pieceFit : countFit);
 
-  const maxRotatedCost = pieceFit.isSolvable
-    ? Math.min(maxCost, pieceFit.totalCost - MIN_ROTATION_SAVING)
-    : maxCost;
+  const minSaving = pieceFit.isSolvable ? MIN_ROTATION_SAVING : 0;
+  const maxRotatedCost = Math.min(maxCost, pieceFit.totalCost - minSaving);
   // No rotation can cost less than the fit that ignores pieces.
   if (maxRotatedCost < countFit.totalCost) return unrotatedResult;
   const rotatedFits = listRotatedFits(size, observations, countFit).filter(

@@ -1,10 +1,9 @@
 import { pickInteger } from './random';
-import { createRange, getFaceFaceletIndices, getFaceletIndex } from '../../src/cube/geometry';
+import { createRange, getFaceletIndex } from '../../src/cube/geometry';
 import { getPieceSlots } from '../../src/cube/pieces';
 import type { RandomSource } from '../../src/cube/scramble';
 import { COLOURS, FACES } from '../../src/cube/types';
 import type { Colour, CubeState, Face } from '../../src/cube/types';
-import { findRotationSource } from '../../src/recognition/faceRotations';
 import { getCellPoints } from '../../src/recognition/grid';
 import { PATCH_WIDTH, sampleFace } from '../../src/recognition/sampling';
 import type { Patch } from '../../src/recognition/sampling';
@@ -146,18 +145,4 @@ export function simulateScan(
     sampleFace(size, patches),
   );
   return { size, samples, hasBlackStickers: options.hasBlackStickers ?? false };
-}
-
-/** The cube as it appears when one face is captured turned clockwise. */
-export function rotateFace(state: CubeState, face: Face, quarterTurnCount: number): CubeState {
-  const { size, facelets } = state;
-  const faceIndices = getFaceFaceletIndices(size, face);
-  return {
-    size,
-    facelets: facelets.map((colour, index) =>
-      faceIndices.includes(index)
-        ? facelets[findRotationSource(size, index, quarterTurnCount)]
-        : colour,
-    ),
-  };
 }

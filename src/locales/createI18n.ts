@@ -3,13 +3,14 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
-import en from './en.json';
 import { FALLBACK_LANGUAGE } from './languages';
 import type { Language } from './languages';
+import { TRANSLATIONS } from './translations';
+import type { EnglishTranslation } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: EnglishTranslation };
   }
 }
 
@@ -18,7 +19,10 @@ export function createI18n(language: Language) {
   void i18n.init({
     lng: language,
     fallbackLng: FALLBACK_LANGUAGE,
-    resources: { en: { translation: en } },
+    resources: {
+      [FALLBACK_LANGUAGE]: { translation: TRANSLATIONS[FALLBACK_LANGUAGE] },
+      [language]: { translation: TRANSLATIONS[language] },
+    },
     initAsync: false,
     // React Native renders text, not HTML.
     interpolation: { escapeValue: false },

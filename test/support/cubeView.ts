@@ -48,7 +48,7 @@ export async function waitForCube(): Promise<void> {
 }
 
 /** Whether the last frame showed a layer part of the way through a turn. */
-export function isLayerTurned(): boolean {
+function isLayerTurned(): boolean {
   return !getMesh('stickers').material.uniforms.turnMatrix.value.equals(new Matrix3());
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { ElementHandle } from 'puppeteer-core';
 
 import type { AppDriver } from './AppDriver';
@@ -10,6 +11,8 @@ import {
 import type { ScreenPoint } from '../../src/components/cube3d/camera';
 import { DEFAULT_ORIENTATION, getFaceOrientation } from '../../src/components/cube3d/orientation';
 import type { CubeSize, Face, Move } from '../../src/cube/types';
+
+const RELEASE_DELAY_MS = 150;
 
 /** The box of the visible 3D cube on the page, once its canvas exists. */
 export async function getCubeBox({ page }: AppDriver) {
@@ -28,8 +31,13 @@ export async function holdTouch(app: AppDriver, [start, ...rest]: readonly Scree
   return touch;
 }
 
-async function dragThrough(app: AppDriver, points: readonly ScreenPoint[]): Promise<void> {
-  await (await holdTouch(app, points)).end();
+/** The last drag rests before its release, because Chromium drops the tap that follows a fling. */
+async function sendDrags(app: AppDriver, drags: readonly ScreenPoint[][]): Promise<void> {
+  for (const [index, points] of drags.entries()) {
+    const touch = await holdTouch(app, points);
+    if (index === drags.length - 1) await setTimeout(RELEASE_DELAY_MS);
+    await touch.end();
+  }
 }
 
 /**
@@ -64,11 +72,14 @@ export async function tapFacelet(app: AppDriver, size: CubeSize, index: number, 
 /** Swipes single-layer `moves` in the default view, without waiting for a snap between them. */
 export async function swipeLayers(app: AppDriver, size: CubeSize, moves: readonly Move[]) {
   const projection = await getProjection(app, size);
-  for (const move of moves) await dragThrough(app, createSwipePoints(projection, move));
+  await sendDrags(
+    app,
+    moves.map((move) => createSwipePoints(projection, move)),
+  );
 }
 
 export async function dragEmptySpace(app: AppDriver, translation: ScreenPoint): Promise<void> {
-  await dragThrough(app, createLinePoints(EMPTY_SPACE_POINT, translation));
+  await sendDrags(app, [createLinePoints(EMPTY_SPACE_POINT, translation)]);
 }
 
 export async function doubleTapEmptySpace(app: AppDriver): Promise<void> {

@@ -5,7 +5,7 @@ import { buildCentreMaskTables } from './centreMasks';
 import type { CentreMaskTables } from './centreMasks';
 import { createMoveSets, listMoveIndices, MOVE_COUNT } from './moves';
 import type { MoveSets } from './moves';
-import { listCentreSlots, listDestinations, listWingSlots, PAIR_COUNT, WING_COUNT } from './slots';
+import { createPair, listCentreSlots, listDestinations, listWingSlots, WING_COUNT } from './slots';
 
 /** How the moves act on the pieces. Table generation and the searches both start from it. */
 export interface ReductionModel extends MoveSets {
@@ -24,12 +24,14 @@ export interface ReductionModel extends MoveSets {
 }
 
 function buildPairMoveTable(wingDestinations: readonly (readonly number[])[]): Uint16Array {
-  const table = new Uint16Array(PAIR_COUNT * MOVE_COUNT);
+  const table = new Uint16Array(createPair(WING_COUNT, 0) * MOVE_COUNT);
   wingDestinations.forEach((destinations, move) => {
     for (let first = 0; first < WING_COUNT; first++) {
       for (let second = 0; second < WING_COUNT; second++) {
-        table[(first * WING_COUNT + second) * MOVE_COUNT + move] =
-          destinations[first] * WING_COUNT + destinations[second];
+        table[createPair(first, second) * MOVE_COUNT + move] = createPair(
+          destinations[first],
+          destinations[second],
+        );
       }
     }
   });

@@ -5,7 +5,7 @@ import type { CubeState, Face } from '../../cube/types';
 import { moveCentreMask } from './centreMasks';
 import type { ReductionModel } from './model';
 import { MOVE_COUNT } from './moves';
-import { CENTRE_FACES, EDGE_COUNT, WING_COUNT } from './slots';
+import { CENTRE_FACES, createPair, EDGE_COUNT } from './slots';
 
 const CENTRES_PER_FACE = 4;
 
@@ -39,8 +39,8 @@ export function readPieceState(
     rightLeftMask: readMask(['R', 'L']),
     upDownMask: readMask(['U', 'D']),
     upFrontRightMask: readMask(['U', 'F', 'R']),
-    pairs: createRange(EDGE_COUNT).map(
-      (edge) => wings.indexOf(edge) * WING_COUNT + wings.indexOf(edge + EDGE_COUNT),
+    pairs: createRange(EDGE_COUNT).map((edge) =>
+      createPair(wings.indexOf(edge), wings.indexOf(edge + EDGE_COUNT)),
     ),
     wingParity: computeParity(wings),
     cornerParity: computeParity(corners),

@@ -11,7 +11,7 @@ import { createPhase3Search } from './phase3/search';
 import { movePieces } from './pieceState';
 import type { PieceState } from './pieceState';
 
-const PHASE_1_SOLUTION_COUNT = 3000;
+const PHASE_1_SOLUTION_COUNT = 1500;
 
 /** One more move multiplies the cost of a phase 3 search by 13, and its success rate by 7. */
 const MAX_PHASE_3_LENGTH = 13;

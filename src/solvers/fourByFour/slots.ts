@@ -8,8 +8,13 @@ import type { Face, Move } from '../../cube/types';
 export const EDGE_COUNT = 12;
 export const WING_COUNT = 24;
 
-/** A pair is the two wing slots that hold one edge piece: `firstSlot * WING_COUNT + secondSlot`. */
-export const PAIR_COUNT = WING_COUNT * WING_COUNT;
+/** A pair is the two wing slots that hold one edge piece, packed into five bits each. */
+export const SLOT_BIT_COUNT = 5;
+export const SLOT_MASK = 0b11111;
+
+export function createPair(firstSlot: number, secondSlot: number): number {
+  return (firstSlot << SLOT_BIT_COUNT) | secondSlot;
+}
 
 /** Each axis takes one byte of a centre mask, and its first face the low half of that byte. */
 export const CENTRE_FACES: readonly Face[] = ['U', 'D', 'F', 'B', 'R', 'L'];

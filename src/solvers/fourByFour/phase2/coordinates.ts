@@ -4,7 +4,6 @@
  */
 import { FRONT_BACK_SLOTS, rankCentreMask, UP_DOWN_SLOTS } from '../centreMasks';
 import type { CentreMaskTables } from '../centreMasks';
-import { EDGE_COUNT, WING_COUNT } from '../slots';
 
 /** C(16, 8) / 2. */
 export const AXIS_COUNT = 6435;
@@ -28,16 +27,4 @@ export function getSideValue(
   wingParity: number,
 ): number {
   return centreMasks.axisPatternRanks[upFrontRightMask >> RIGHT_LEFT_SHIFT] * 2 + wingParity;
-}
-
-export const NOT_SPLIT = 2;
-
-/**
- * A pair is split when its wings are in different orbits. Returns 0 when each is in the orbit of
- * its solved slot, 1 when they are flipped, each in the other orbit, and otherwise `NOT_SPLIT`.
- */
-export function classifyPair(pair: number): number {
-  const firstOrbit = Math.floor(pair / WING_COUNT / EDGE_COUNT);
-  const secondOrbit = Math.floor((pair % WING_COUNT) / EDGE_COUNT);
-  return firstOrbit === secondOrbit ? NOT_SPLIT : firstOrbit;
 }

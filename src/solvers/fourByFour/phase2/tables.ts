@@ -5,7 +5,9 @@ import type { Tables } from '../../types';
 import { moveCentreMask, UP_DOWN_SLOTS, UP_FRONT_RIGHT_SLOTS } from '../centreMasks';
 import type { ReductionModel } from '../model';
 import { MOVE_COUNT } from '../moves';
+import { loadCentreTables } from './centreTables';
 import { AXIS_COUNT, getAxisValue, getSideValue, SIDE_COUNT } from './coordinates';
+import { generateSuffixTables } from './suffixTables';
 
 /** A move table with a column for every move. Moves outside phase 2 leave the value unchanged. */
 function buildMoveTable<State>(
@@ -60,9 +62,10 @@ export function generatePhase2Tables(model: ReductionModel): Tables {
       sideMoves[(coordinate % SIDE_COUNT) * MOVE_COUNT + move],
   );
 
-  return {
+  const tables = {
     reductionAxisMoves: encodeIntegers(axisMoves, 2),
     reductionSideMoves: encodeIntegers(sideMoves, 1),
     reductionPhase2Distances: encodeIntegers(distances, 1),
   };
+  return { ...tables, ...generateSuffixTables(model, loadCentreTables(tables, model)) };
 }

@@ -22,6 +22,7 @@ export interface CentreState {
 }
 
 export const SOLVED_CENTRES: CentreState = { mask: UP_FRONT_RIGHT_SLOTS, parity: 0 };
+export const SOLVED_CENTRE_VALUE = 0;
 
 export function moveCentres(
   { centreMasks, cornerParities, wingDestinations }: ReductionModel,
@@ -56,7 +57,7 @@ function listSidePatterns({ centreMasks, phase3Moves }: ReductionModel): number[
   return [...patterns];
 }
 
-/** The result gives a value in 0..29,399, which is 0 when solved. */
+/** The result gives a value in 0..29,399. */
 export function createCentreRanker(model: ReductionModel): (centres: CentreState) => number {
   const { axisPatternRanks } = model.centreMasks;
   const sidePatterns = listSidePatterns(model);

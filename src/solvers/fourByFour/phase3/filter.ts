@@ -1,48 +1,66 @@
 /**
- * Phase 3 has 7·10¹² states, too many for a distance table. One Bloom filter holds the states near
- * the goal instead, hashed together with the number of moves that remain.
+ * Phase 3 has 7·10¹² states, too many for a distance table. One Bloom filter holds the sets of
+ * states near the goal instead. A false positive costs only search time.
  *
- * The low bits of a hash select a byte, and its high bits a pattern of two of that byte's six low
- * bits. A member has both bits set. A false positive costs only search time.
+ * A member has two probes. The high bits of a probe's hash select a byte, and its low bits select
+ * two of that byte's seven bits.
  */
 import { createRange } from '../../../cube/geometry';
-import { PAIRING_RADII, WHOLE_STATE_DEPTH } from './pruning';
 
-export const FILTER_INDEX_BIT_COUNT = 23;
-export const FILTER_LENGTH = 1 << FILTER_INDEX_BIT_COUNT;
+/** With at most this many moves left, a node must be exactly that far from the goal. */
+export const WHOLE_STATE_DEPTH = 7;
 
-/** Bit 6 is set in every byte, which keeps the byte in 1..127. */
-export const EMPTY_FILTER_BYTE = 1 << 6;
+/**
+ * With more moves left, only its pairing is tested: against the narrow radius at the next depth,
+ * and the wide radius beyond. Both are below the depth, which loses the few solutions that spend
+ * nearly every move on the pairing, and prunes seven times as many nodes for each move of margin.
+ */
+export const NARROW_PAIRING_RADIUS = 7;
+export const WIDE_PAIRING_RADIUS = 8;
+export const NARROW_PAIRING_DEPTH = WHOLE_STATE_DEPTH + 1;
+export const WIDE_PAIRING_DEPTH = WHOLE_STATE_DEPTH + 2;
 
-const TWO_BIT_PATTERNS = createRange(6).flatMap((high) =>
-  createRange(high).map((low) => (1 << high) | (1 << low)),
-);
+export const FILTER_LENGTH = 9_190_000;
+export const INDEX_SCALE = FILTER_LENGTH / 2 ** 32;
+export const PATTERN_INDEX_MASK = 0xff;
 
-/** By `hash >>> FILTER_INDEX_BIT_COUNT`. */
-export const FILTER_PATTERNS = Uint8Array.from(
-  createRange(2 ** (32 - FILTER_INDEX_BIT_COUNT)),
-  (index) => TWO_BIT_PATTERNS[index % TWO_BIT_PATTERNS.length],
-);
+/** Multiples of irrational numbers. IEEE 754 arithmetic gives the same hash on every engine. */
+export const PAIRING_MULTIPLIER = 25.132741228718345;
+export const CENTRE_MULTIPLIER = 2918732888.2301264;
+const DEPTH_MULTIPLIER = 1518500249.988025;
+const SECOND_PROBE_MULTIPLIER = 1696631.6076246863;
 
-/** Irrational multipliers. IEEE 754 arithmetic gives the same hash on every engine. */
-export const PAIRING_MULTIPLIER = 8 * Math.PI;
-export const CENTRE_MULTIPLIER = 2 ** 30 * Math.E;
-const RADIUS_MULTIPLIER = 2 ** 30 * Math.SQRT2;
+/** By `hash & PATTERN_INDEX_MASK`. */
+export function createBitPatterns(): Uint8Array {
+  const patterns = createRange(7).flatMap((high) =>
+    createRange(high).map((low) => (1 << high) | (1 << low)),
+  );
+  return Uint8Array.from(
+    createRange(PATTERN_INDEX_MASK + 1),
+    (index) => patterns[index % patterns.length],
+  );
+}
 
-/** By remaining move count: a term of the hash that separates the sets within the filter. */
-export const HASH_OFFSETS = PAIRING_RADII.map((radius) => radius * RADIUS_MULTIPLIER);
+/** The term of the hash that selects the set for `depth`. */
+export function getHashOffset(depth: number): number {
+  return (depth < WIDE_PAIRING_DEPTH ? depth : WIDE_PAIRING_DEPTH) * DEPTH_MULTIPLIER;
+}
 
-/** The search inlines this function. `centres` counts only up to `WHOLE_STATE_DEPTH`. */
+/** The hash of the first probe. `centres` counts only up to `WHOLE_STATE_DEPTH`. */
 export function hashState(pairing: number, centres: number, depth: number): number {
   const centreTerm = depth <= WHOLE_STATE_DEPTH ? centres * CENTRE_MULTIPLIER : 0;
-  return (pairing * PAIRING_MULTIPLIER + (HASH_OFFSETS[depth] + centreTerm)) >>> 0;
+  return (pairing * PAIRING_MULTIPLIER + (getHashOffset(depth) + centreTerm)) >>> 0;
 }
 
-export function addHash(filter: Uint8Array, hash: number): void {
-  filter[hash & (FILTER_LENGTH - 1)] |= FILTER_PATTERNS[hash >>> FILTER_INDEX_BIT_COUNT];
+export function getSecondHash(hash: number): number {
+  return (hash * SECOND_PROBE_MULTIPLIER) >>> 0;
 }
 
-export function containsHash(filter: Uint8Array, hash: number): boolean {
-  const pattern = FILTER_PATTERNS[hash >>> FILTER_INDEX_BIT_COUNT];
-  return (filter[hash & (FILTER_LENGTH - 1)] & pattern) === pattern;
+export function setProbe(filter: Uint8Array, patterns: Uint8Array, hash: number): void {
+  filter[(hash * INDEX_SCALE) | 0] |= patterns[hash & PATTERN_INDEX_MASK];
+}
+
+export function isProbeSet(filter: Uint8Array, patterns: Uint8Array, hash: number): boolean {
+  const pattern = patterns[hash & PATTERN_INDEX_MASK];
+  return (filter[(hash * INDEX_SCALE) | 0] & pattern) === pattern;
 }

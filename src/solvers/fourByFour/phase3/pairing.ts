@@ -4,7 +4,7 @@
  */
 import type { ReductionModel } from '../model';
 import { PHASE_3_MOVE_COUNT } from '../moves';
-import { EDGE_COUNT, WING_COUNT } from '../slots';
+import { EDGE_COUNT, SLOT_BIT_COUNT, SLOT_MASK } from '../slots';
 
 const DIGIT_BASE = 16;
 const DIGITS_PER_CHUNK = 3;
@@ -15,13 +15,13 @@ export const SOLVED_PAIRING = 0xba9876543210;
 
 /** The high slot of a split pair. */
 export function getHighSlot(pair: number): number {
-  return Math.min(Math.floor(pair / WING_COUNT), pair % WING_COUNT);
+  return Math.min(pair >> SLOT_BIT_COUNT, pair & SLOT_MASK);
 }
 
 /** Every one of `pairs` must be split. */
 export function readPairing(pairs: readonly number[]): number {
   return pairs.reduce((sum, pair) => {
-    const lowSlot = Math.max(Math.floor(pair / WING_COUNT), pair % WING_COUNT);
+    const lowSlot = Math.max(pair >> SLOT_BIT_COUNT, pair & SLOT_MASK);
     return sum + (lowSlot - EDGE_COUNT) * DIGIT_BASE ** getHighSlot(pair);
   }, 0);
 }

@@ -3,23 +3,28 @@ import type { SearchBudget } from '../../shared/searchBudget';
 import { decodeIntegers } from '../../shared/tableEncoding';
 import type { Tables } from '../../types';
 import type { ReductionModel } from '../model';
-import { DE_BRUIJN, getLastMove, PHASE_3_MOVE_COUNT } from '../moves';
+import { getLastMove, listMoveIndices, PHASE_3_MOVE_COUNT } from '../moves';
 import type { PieceState } from '../pieceState';
-import { createCentreRanker, readCentres } from './centres';
+import { createCentreRanker, readCentres, SOLVED_CENTRE_VALUE } from './centres';
 import {
   CENTRE_MULTIPLIER,
-  containsHash,
-  FILTER_INDEX_BIT_COUNT,
-  FILTER_LENGTH,
-  FILTER_PATTERNS,
-  HASH_OFFSETS,
+  createBitPatterns,
+  getHashOffset,
+  getSecondHash,
   hashState,
+  INDEX_SCALE,
+  isProbeSet,
   PAIRING_MULTIPLIER,
+  PATTERN_INDEX_MASK,
+  WHOLE_STATE_DEPTH,
+  WIDE_PAIRING_DEPTH,
 } from './filter';
 import { buildPairingMoveTable, CHUNK_RANGE, readPairing, SOLVED_PAIRING } from './pairing';
-import { CENTRE_RADII, WHOLE_STATE_DEPTH } from './pruning';
 
-const MIN_FILTER_DEPTH = 9;
+/**
+ * The pairing filter applies from `WIDE_PAIRING_DEPTH` down, and in a longer search from this many
+ * moves in. Each unfiltered move multiplies the node count by 13.
+ */
 const UNFILTERED_MOVE_COUNT = 3;
 
 /**
@@ -34,40 +39,34 @@ export type Phase3Search = (
 ) => number[] | null;
 
 export function createPhase3Search(tables: Tables, model: ReductionModel): Phase3Search {
-  const { bitIndices, phase3Moves } = model;
+  const { phase3Mask, phase3Moves, successorMasks } = model;
   const filter = tables.reductionPhase3Filter;
+  const patterns = createBitPatterns();
   const centreMoves = decodeIntegers(tables.reductionCentreMoves, 3);
-  const masksByRadius: Int32Array[] = [];
-  const centreMasksByDepth = CENTRE_RADII.map(
-    (radius) =>
-      (masksByRadius[radius] ??= decodeIntegers(tables[`reductionCentreMasks${radius}`], 3)),
-  );
   const pairingMoves = buildPairingMoveTable(model);
   const rankCentres = createCentreRanker(model);
-  // These are masks of columns, which index `phase3Moves`.
-  const successorsByMove = model.successorMasks.map((moveMask) =>
-    phase3Moves.reduce((mask, move, column) => mask | (((moveMask >> move) & 1) << column), 0),
+  const columnsByLastMove = Array.from(successorMasks, (mask) =>
+    listMoveIndices(mask & phase3Mask).map((move) => phase3Moves.indexOf(move)),
   );
-  const successorsByColumn = Int32Array.from(phase3Moves, (move) => successorsByMove[move]);
 
   return (pieces, previousMoves, maxLength, budget) => {
     let filterDepth = 0;
 
     /**
-     * Returns the `depth` moves that solve the state, last move first. Invariant: the state passed
-     * the filter if `depth` is at most `filterDepth`. The loop inlines `movePairing`, `hashState`
-     * and `containsHash`.
+     * Returns the `depth` moves that solve the state. Invariant: the state is in the filter if
+     * `depth` is at most `filterDepth`. The loop inlines `movePairing`, `hashState` and the first
+     * `isProbeSet`; a row is an offset into the table of that name, and a column is a move.
      */
     function visitNode(
       pairing: number,
       centres: number,
       depth: number,
-      successorMask: number,
+      lastMove: number,
     ): number[] | null {
-      if (depth === 0) return pairing === SOLVED_PAIRING && centres === 0 ? [] : null;
-      const childDepth = depth - 1;
-      let mask = successorMask & centreMasksByDepth[childDepth][centres];
-      if (mask === 0 || budget.spendNodes(1)) return null;
+      if (depth === 0) {
+        return pairing === SOLVED_PAIRING && centres === SOLVED_CENTRE_VALUE ? [] : null;
+      }
+      if (budget.spendNodes(1)) return null;
 
       const table = pairingMoves;
       const lowHalf = pairing & 0xffffff;
@@ -77,39 +76,41 @@ export function createPhase3Search(tables: Tables, model: ReductionModel): Phase
       const rowC = (2 * CHUNK_RANGE + (highHalf & 0xfff)) * PHASE_3_MOVE_COUNT;
       const rowD = (3 * CHUNK_RANGE + (highHalf >> 12)) * PHASE_3_MOVE_COUNT;
       const centreRow = centres * PHASE_3_MOVE_COUNT;
+      const childDepth = depth - 1;
       const isFiltered = childDepth <= filterDepth;
       const hashesCentres = childDepth <= WHOLE_STATE_DEPTH;
-      const hashOffset = HASH_OFFSETS[childDepth];
+      const hashOffset = getHashOffset(childDepth);
+      const columns = columnsByLastMove[lastMove];
 
-      for (; mask !== 0; mask &= mask - 1) {
-        const column = bitIndices[((mask & -mask) * DE_BRUIJN) >>> 27];
+      for (let index = columns.length - 1; index >= 0; index--) {
+        const column = columns[index];
         const child =
           table[rowA + column] + table[rowB + column] + table[rowC + column] + table[rowD + column];
         if (isFiltered) {
           const offset = hashesCentres
             ? hashOffset + centreMoves[centreRow + column] * CENTRE_MULTIPLIER
             : hashOffset;
-          const hash = (child * PAIRING_MULTIPLIER + offset) | 0;
-          const pattern = FILTER_PATTERNS[hash >>> FILTER_INDEX_BIT_COUNT];
-          if ((filter[hash & (FILTER_LENGTH - 1)] & pattern) !== pattern) continue;
+          const hash = (child * PAIRING_MULTIPLIER + offset) >>> 0;
+          const pattern = patterns[hash & PATTERN_INDEX_MASK];
+          if ((filter[(hash * INDEX_SCALE) | 0] & pattern) !== pattern) continue;
+          if (!isProbeSet(filter, patterns, getSecondHash(hash))) continue;
         }
-        const childCentres = centreMoves[centreRow + column];
-        const solution = visitNode(child, childCentres, childDepth, successorsByColumn[column]);
-        if (solution !== null) return [...solution, phase3Moves[column]];
+        const move = phase3Moves[column];
+        const solution = visitNode(child, centreMoves[centreRow + column], childDepth, move);
+        if (solution !== null) return [move, ...solution];
       }
       return null;
     }
 
     const pairing = readPairing(pieces.pairs);
     const centres = rankCentres(readCentres(pieces));
-    const successorMask = successorsByMove[getLastMove(previousMoves)];
     for (let length = 0; length <= maxLength; length++) {
-      filterDepth = Math.max(MIN_FILTER_DEPTH, length - UNFILTERED_MOVE_COUNT);
-      if (length <= filterDepth && !containsHash(filter, hashState(pairing, centres, length))) {
-        continue;
-      }
-      const solution = visitNode(pairing, centres, length, successorMask);
-      if (solution !== null) return solution.reverse();
+      filterDepth = Math.max(WIDE_PAIRING_DEPTH, length - UNFILTERED_MOVE_COUNT);
+      const isPruned =
+        length <= filterDepth && !isProbeSet(filter, patterns, hashState(pairing, centres, length));
+      if (isPruned) continue;
+      const solution = visitNode(pairing, centres, length, getLastMove(previousMoves));
+      if (solution !== null) return solution;
     }
     return null;
   };

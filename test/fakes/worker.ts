@@ -9,7 +9,7 @@ import type { CubeWorker, TableSource, WorkerThread } from '../../src/platform/w
 import type { WorkerExports } from '../../src/worker/protocol';
 
 /** Runs the worker bundle on the test's own thread, outside jest's slow sandbox. */
-export function createInProcessThread(): WorkerThread {
+function createInProcessThread(): WorkerThread {
   const { runJob }: WorkerExports = runInThisContext(WORKER_BUNDLE);
   return {
     runJob: async (requestJson, tableText, controls) =>
@@ -21,7 +21,7 @@ export function createInProcessThread(): WorkerThread {
   };
 }
 
-export function listGeneratedTables(size: CubeSize): TableSource[] {
+function listGeneratedTables(size: CubeSize): TableSource[] {
   return listTableFiles(size).map(({ name, byteCount, filePath }) => ({
     name,
     byteCount,

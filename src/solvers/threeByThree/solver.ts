@@ -9,8 +9,8 @@ import { createSearchBudget } from '../shared/searchBudget';
 import type { SearchBudget } from '../shared/searchBudget';
 import type { Search, Tables } from '../types';
 
-/** Just under 0.5 s on the benchmark engine. */
-const NODE_LIMIT = 90_000;
+/** Under 0.5 s on the benchmark engine. */
+const NODE_LIMIT = 75_000;
 const CUTOFF_MS = 3000;
 
 /**

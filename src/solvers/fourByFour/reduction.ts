@@ -11,10 +11,23 @@ import { createPhase3Search } from './phase3/search';
 import { movePieces } from './pieceState';
 import type { PieceState } from './pieceState';
 
-const PHASE_1_SOLUTION_COUNT = 1500;
+/** The shortest phase 1 solutions of all frames together; nearly all have at most 7 moves. */
+const PHASE_1_SOLUTION_COUNT = 1000;
 
-/** One more move multiplies the cost of a phase 3 search by 13, and its success rate by 7. */
+/** Phase 3 finds a solution this short for 1 prefix in 13, which gives a first answer quickly. */
 const MAX_PHASE_3_LENGTH = 13;
+
+/**
+ * Prefixes of `LONG_PREFIX_LENGTH` or more are too many to exhaust, and only 1 in 6,000 has a phase
+ * 3 solution below `MIN_LIKELY_PHASE_3_LENGTH`. Once an improvement needs both, the search ends,
+ * because the 3x3 stage gains more from the remaining nodes.
+ */
+const LONG_PREFIX_LENGTH = 13;
+const MIN_LIKELY_PHASE_3_LENGTH = 11;
+
+/** The cost, in search nodes, of replaying moves on the pieces and reading the next coordinates. */
+const PHASE_1_SOLUTION_COST = 3;
+const PREFIX_COST = 12;
 
 interface Phase1Solution {
   readonly frame: Frame;
@@ -25,7 +38,7 @@ interface Phase1Solution {
 
 /**
  * Calls `onReduction` with ever shorter reductions of `state`, until `budget` stops the search,
- * `onReduction` returns true, or no shorter one remains.
+ * `onReduction` returns true, or a shorter one is unlikely.
  */
 export type ReductionSearch = (
   state: CubeState,
@@ -44,45 +57,50 @@ export function createReductionSearch(tables: Tables, model: ReductionModel): Re
     const phase1Solutions: Phase1Solution[] = [];
     let bestLength = Infinity;
 
+    /** A prefix is a phase 1 solution followed by a phase 2 solution. */
+    function isImprovementLikely(prefixLength: number): boolean {
+      const minPhase3Length = prefixLength < LONG_PREFIX_LENGTH ? 0 : MIN_LIKELY_PHASE_3_LENGTH;
+      return prefixLength + minPhase3Length < bestLength;
+    }
+
     function addPhase1Solutions(length: number): void {
       for (const frame of frames) {
         const maxCount = PHASE_1_SOLUTION_COUNT - phase1Solutions.length;
         if (maxCount === 0) return;
-        for (const moves of searchPhase1(frame.pieces.rightLeftMask, length, maxCount, budget)) {
+        const solutions = searchPhase1(frame.pieces.rightLeftMask, length, maxCount, budget);
+        for (const moves of solutions) {
+          if (budget.spendNodes(PHASE_1_SOLUTION_COST)) return;
           phase1Solutions.push({ frame, moves, pieces: movePieces(model, frame.pieces, moves) });
         }
       }
     }
 
     /** Returns true when the search must stop. */
-    function completeReduction(start: Phase1Solution, phase2Moves: readonly number[]): boolean {
+    function completePrefix(start: Phase1Solution, phase2Moves: readonly number[]): boolean {
       const prefix = [...start.moves, ...phase2Moves];
       const maxLength = Math.min(MAX_PHASE_3_LENGTH, bestLength - 1 - prefix.length);
       const pieces = movePieces(model, start.pieces, phase2Moves);
       const phase3Moves = searchPhase3(pieces, prefix, maxLength, budget);
-      if (phase3Moves !== null) {
-        bestLength = prefix.length + phase3Moves.length;
-        if (onReduction([...prefix, ...phase3Moves].map((move) => start.frame.moves[move]))) {
-          return true;
-        }
-      }
-      return budget.spendNodes(10);
+      if (phase3Moves === null) return budget.spendNodes(PREFIX_COST);
+
+      bestLength = prefix.length + phase3Moves.length;
+      const moves = [...prefix, ...phase3Moves].map((move) => start.frame.moves[move]);
+      return onReduction(moves) || !isImprovementLikely(prefix.length);
     }
 
-    for (let prefixLength = 0; prefixLength < bestLength; prefixLength++) {
+    /** Returns true when the search must stop. */
+    function searchPrefixes(start: Phase1Solution, prefixLength: number): boolean {
+      const phase2Length = prefixLength - start.moves.length;
+      const onSolution = (moves: readonly number[]) => completePrefix(start, moves);
+      return searchPhase2(start.pieces, start.moves, phase2Length, budget, onSolution);
+    }
+
+    for (let prefixLength = 0; isImprovementLikely(prefixLength); prefixLength++) {
       addPhase1Solutions(prefixLength);
-      const shouldStop = phase1Solutions.some(
-        (start) =>
-          budget.spendNodes(1) ||
-          searchPhase2(
-            start.pieces,
-            start.moves,
-            prefixLength - start.moves.length,
-            budget,
-            (moves) => completeReduction(start, moves),
-          ),
-      );
-      if (shouldStop || budget.isCancelled()) return;
+      for (const start of phase1Solutions) {
+        if (budget.spendNodes(1) || searchPrefixes(start, prefixLength)) return;
+      }
+      if (budget.isCancelled()) return;
     }
   };
 }

@@ -3,7 +3,7 @@ import { formatMoves, parseMoves } from '../../cube/notation';
 import type { CubeState, Move } from '../../cube/types';
 import { mergeMoves } from '../shared/moveSequences';
 import { createSearchBudget } from '../shared/searchBudget';
-import type { SearchBudget } from '../shared/searchBudget';
+import type { SearchBudget, SearchLimits } from '../shared/searchBudget';
 import { createThreeByThreeStage } from '../threeByThree/solver';
 import type { Search, Tables } from '../types';
 import { createReductionModel } from './model';
@@ -12,9 +12,11 @@ import { isReduced, toThreeByThree } from './reducedState';
 import { createReductionSearch } from './reduction';
 import { listStages } from './stages';
 
-const REDUCTION_NODE_LIMIT = 280_000;
-const THREE_BY_THREE_NODE_LIMIT = 100_000;
-const CUTOFF_MS = 6000;
+const SEARCH_LIMITS: SearchLimits = { nodeLimit: 280_000, cutoffMs: 6000 };
+
+/** The reduction often ends below its limit, and the 3x3 stage then takes more of the total. */
+const REDUCTION_NODE_LIMIT = 240_000;
+const THREE_BY_THREE_NODE_LIMIT = 150_000;
 
 const MAX_NEAR_SOLVED_LENGTH = 14;
 
@@ -57,10 +59,7 @@ export function createFourByFourSearch(tables: Tables): Search {
   }
 
   return (state, host, { targetMoveCount = 0 } = {}) => {
-    const budget = createSearchBudget(host, {
-      nodeLimit: REDUCTION_NODE_LIMIT + THREE_BY_THREE_NODE_LIMIT,
-      cutoffMs: CUTOFF_MS,
-    });
+    const budget = createSearchBudget(host, SEARCH_LIMITS);
     // A reduced cube stays in the 3x3 stage, unless wide moves give an optimal solution.
     const maxLength = isReduced(state) ? MAX_OPTIMAL_LENGTH : MAX_NEAR_SOLVED_LENGTH;
     const moves =

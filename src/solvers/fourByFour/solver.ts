@@ -7,7 +7,7 @@ import type { SearchBudget, SearchLimits } from '../shared/searchBudget';
 import { createThreeByThreeStage } from '../threeByThree/solver';
 import type { Search, Tables } from '../types';
 import { createReductionModel } from './model';
-import { createNearSolvedSearch, MAX_OPTIMAL_LENGTH } from './nearSolved';
+import { createNearSolvedSearch, MAX_OPTIMAL_LENGTH } from './nearSolved/search';
 import { isReduced, toThreeByThree } from './reducedState';
 import { createReductionSearch } from './reduction';
 import { listStages } from './stages';
@@ -17,6 +17,9 @@ const SEARCH_LIMITS: SearchLimits = { nodeLimit: 280_000, cutoffMs: 6000 };
 /** The reduction often ends below its limit, and the 3x3 stage then takes more of the total. */
 const REDUCTION_NODE_LIMIT = 240_000;
 const THREE_BY_THREE_NODE_LIMIT = 150_000;
+
+/** Enough to complete most reductions at once, so that the cutoff finds the latest one solved. */
+const QUICK_THREE_BY_THREE_NODE_LIMIT = 2000;
 
 const MAX_NEAR_SOLVED_LENGTH = 14;
 
@@ -31,10 +34,15 @@ export function createFourByFourSearch(tables: Tables): Search {
     let bestSolution: Move[] | null = null;
     const getBestLength = () => bestSolution?.length ?? Infinity;
 
-    function solveLastStage(reduction: readonly Move[], targetLength: number): void {
+    /** Replaces `bestSolution` if `reduction` leads to a shorter one. */
+    function solveLastStage(
+      reduction: readonly Move[],
+      nodeLimit: number,
+      targetLength: number,
+    ): void {
       const moves = searchThreeByThree(
         toThreeByThree(applyMoves(state, reduction)),
-        budget.createStageBudget(THREE_BY_THREE_NODE_LIMIT),
+        budget.createStageBudget(nodeLimit),
         {
           maxMoveCount: getBestLength() - 1 - reduction.length,
           targetMoveCount: targetLength - reduction.length,
@@ -48,12 +56,12 @@ export function createFourByFourSearch(tables: Tables): Search {
     if (!isReduced(state)) {
       searchReductions(state, budget.createStageBudget(REDUCTION_NODE_LIMIT), (reduction) => {
         shortestReduction = reduction;
-        if (bestSolution === null) solveLastStage(reduction, Infinity);
+        solveLastStage(reduction, QUICK_THREE_BY_THREE_NODE_LIMIT, Infinity);
         return getBestLength() <= targetMoveCount;
       });
     }
     if (!budget.isCancelled() && getBestLength() > targetMoveCount) {
-      solveLastStage(shortestReduction, targetMoveCount);
+      solveLastStage(shortestReduction, THREE_BY_THREE_NODE_LIMIT, targetMoveCount);
     }
     return bestSolution;
   }

@@ -3,8 +3,15 @@ import { setTimeout } from 'node:timers/promises';
 import { setUpAppDriver } from './setUpAppDriver';
 import { createRange, getFaceletIndex } from '../../src/cube/geometry';
 import { getPieceSlots } from '../../src/cube/pieces';
+import { createSolvedState } from '../../src/cube/state';
 import { getCubeBox, tapFacelet } from '../../tools/harness/cube';
-import { enterState, openEditor, selectColour } from '../../tools/harness/editor';
+import {
+  enterState,
+  listPaints,
+  openEditor,
+  paintFacelets,
+  selectColour,
+} from '../../tools/harness/editor';
 import { rotatePiece } from '../support/mistakes';
 import { createRandomState, createSeededRandom } from '../support/random';
 
@@ -85,9 +92,7 @@ test('the offer to fill does not move the cube', async () => {
   await app.startApp();
   await openEditor(app, 2);
   const initialBox = await getCubeBox(app);
-  await tapFacelet(app, 2, getFaceletIndex(2, 'U', 1, 1));
-  await selectColour(app, 'G');
-  await tapFacelet(app, 2, getFaceletIndex(2, 'F', 0, 1));
+  await paintFacelets(app, 2, listPaints(createSolvedState(2)).slice(1));
   await app.waitForText('Fill 1 sticker');
 
   expect(await getCubeBox(app)).toEqual(initialBox);

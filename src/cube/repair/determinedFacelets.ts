@@ -2,12 +2,11 @@ import { getPieceCatalogues } from '../pieceCatalogue';
 import type { PieceCatalogue } from '../pieceCatalogue';
 import { getPieceSlots } from '../pieces';
 import { listSchemeOrientations, NON_STANDARD_SCHEMES } from '../scheme';
-import { STANDARD_SCHEME } from '../state';
+import { isComplete, STANDARD_SCHEME } from '../state';
 import { COLOURS, FACES } from '../types';
 import type { ColourScheme, PartialCubeState } from '../types';
 import { findCentreConflicts, findPieceConflicts } from '../validation/conflicts';
 import { computePlacementParity } from '../validation/solvability';
-import type { ValidationOptions } from '../validation/types';
 import { findSlotOptions, listCompletions } from './placements';
 import type { Completion, SlotOptions } from './placements';
 import type { DeterminedFacelet } from './types';
@@ -105,13 +104,15 @@ function deduceFacelets(state: PartialCubeState, scheme: ColourScheme): Determin
   ].sort((a, b) => a.index - b.index);
 }
 
-/** The facelets on which all of `schemes` that remain possible agree. */
-function intersectDeductions(
-  state: PartialCubeState,
-  schemes: readonly ColourScheme[],
-): DeterminedFacelet[] {
+/**
+ * The empty facelets that can have only one colour on a solvable cube, ascending by index. No
+ * scheme is assumed: every scheme that the entered facelets allow must give the same colour. Empty
+ * when the entered facelets are found to contradict each other.
+ */
+export function findDeterminedFacelets(state: PartialCubeState): DeterminedFacelet[] {
+  if (isComplete(state) || findCentreConflicts(state).length > 0) return [];
   let agreed: DeterminedFacelet[] | undefined;
-  for (const scheme of schemes) {
+  for (const scheme of [STANDARD_SCHEME, ...NON_STANDARD_SCHEMES]) {
     const deduced = deduceFacelets(state, scheme);
     if (deduced === null) continue;
     agreed = (agreed ?? deduced).filter(({ index, colour }) =>
@@ -120,22 +121,4 @@ function intersectDeductions(
     if (agreed.length === 0) break;
   }
   return agreed ?? [];
-}
-
-/**
- * The empty facelets that can have only one colour on a solvable cube, ascending by index. Empty
- * when the entered facelets are found to contradict each other.
- *
- * The standard scheme is assumed until the entered facelets rule it out or `allowsAnyScheme` is
- * set. From then on a facelet is returned only when every possible scheme gives it the same colour.
- */
-export function findDeterminedFacelets(
-  state: PartialCubeState,
-  { allowsAnyScheme = false }: ValidationOptions = {},
-): DeterminedFacelet[] {
-  if (findCentreConflicts(state).length > 0) return [];
-  if (allowsAnyScheme) {
-    return intersectDeductions(state, [STANDARD_SCHEME, ...NON_STANDARD_SCHEMES]);
-  }
-  return deduceFacelets(state, STANDARD_SCHEME) ?? intersectDeductions(state, NON_STANDARD_SCHEMES);
 }

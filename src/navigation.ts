@@ -1,3 +1,5 @@
+import { CommonActions } from '@react-navigation/native';
+import type { NavigationState } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Face } from './cube/types';
@@ -31,6 +33,12 @@ export type RootStackParamList = {
 
 /** The screen that each draft source starts on. */
 export const INPUT_ROUTES = { camera: 'Scan', manual: 'Editor' } as const;
+
+/** For `navigation.dispatch`, when the draft of an Editor lower in the stack is gone. */
+export function removeEditorRoute(state: NavigationState) {
+  const routes = state.routes.filter(({ name }) => name !== 'Editor');
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

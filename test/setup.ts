@@ -11,5 +11,8 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-GB', languageCode: 'en' }]),
 }));
 
+// Registered before the library's own clean-up, which lets timers fire outside act() first.
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
+
 // Solves and turn animations run in real time.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

@@ -1,7 +1,8 @@
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -14,42 +15,61 @@ type Props = {
   onDismiss: () => void;
   /** Stays in view below `children` that scroll. */
   footer?: ReactNode;
+  /**
+   * For a dialog that can close within milliseconds. It blocks input at once, but appears late and
+   * without a transition: iOS can ignore a dismissal during the opening transition.
+   */
+  isTransient?: boolean;
   children: ReactNode;
 };
 
+const TRANSIENT_DELAY_MS = 150;
+
 /** A modal card, visible while mounted. */
-export function Dialog({ title, message, onDismiss, footer, children }: Props) {
+export function Dialog({ title, message, onDismiss, footer, isTransient, children }: Props) {
   const isMotionReduced = useReducedMotion();
+  // A `SafeAreaView` would find no provider here: a modal has its own native view hierarchy.
+  const insets = useSafeAreaInsets();
+  const [isRevealed, setIsRevealed] = useState(!isTransient);
+
+  useEffect(() => {
+    if (isRevealed) return;
+    const timer = setTimeout(() => setIsRevealed(true), TRANSIENT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isRevealed]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={isMotionReduced || isTransient ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <SafeAreaView style={styles.safeArea}>
-          <Card style={styles.card} onAccessibilityEscape={onDismiss}>
-            <ScrollView
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-            >
-              <AppText variant="counter" role="heading" isCentred>
-                {title}
-              </AppText>
-              {message !== undefined && (
-                <AppText colour="textSecondary" isCentred style={styles.message}>
-                  {message}
+      {isRevealed && (
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+            <Card style={styles.card} onAccessibilityEscape={onDismiss}>
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+              >
+                <AppText variant="counter" role="heading" isCentred>
+                  {title}
                 </AppText>
-              )}
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Card>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+                {message !== undefined && (
+                  <AppText colour="textSecondary" isCentred style={styles.message}>
+                    {message}
+                  </AppText>
+                )}
+                {children}
+              </ScrollView>
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </Card>
+          </View>
+        </KeyboardAvoidingView>
+      )}
     </Modal>
   );
 }

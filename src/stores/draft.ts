@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { CubeDraft } from './types';
+import { listStates } from './solutionStates';
+import type { CubeDraft, Solution } from './types';
 import { FACES } from '../cube/types';
 import type { PartialCubeState } from '../cube/types';
 
@@ -22,4 +23,21 @@ export function createDraft(
 
 export function isScanUnfinished({ source, scanFaces }: CubeDraft): boolean {
   return source === 'camera' && scanFaces.length < FACES.length;
+}
+
+export function hasSameFacelets(first: PartialCubeState, second: PartialCubeState): boolean {
+  return first.facelets.every((colour, index) => colour === second.facelets[index]);
+}
+
+/** True when the stored `draft` has not changed since `solution` was computed from it. */
+export function isSourceDraft(draft: CubeDraft, solution: Solution): boolean {
+  return draft.updatedAt <= solution.createdAt;
+}
+
+/** True when `draft` is the source of `solution`, or a copy of one of its states. */
+export function isRedundantDraft(draft: CubeDraft, solution: Solution): boolean {
+  return (
+    isSourceDraft(draft, solution) ||
+    listStates(solution).some((state) => hasSameFacelets(draft, state))
+  );
 }

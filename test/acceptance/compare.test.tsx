@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { applyMoves } from '../../src/cube/moves';
-import { parseMoves } from '../../src/cube/notation';
-import { createSolvedState } from '../../src/cube/state';
 import { readDrawnState, waitForCube } from '../support/cubeView';
-import { openPlayer } from '../support/player';
+import { createScrambledState, openPlayer } from '../support/player';
 import { pressControl } from '../support/renderApp';
-
-const createScrambledState = (text) => applyMoves(createSolvedState(3), parseMoves(3, text));
 
 beforeEach(async () => {
   await openPlayer(createScrambledState('R U F'));
@@ -26,6 +22,19 @@ test('confirming an earlier step continues from it', async () => {
   await pressControl('Go back a step');
   await pressControl('It matches — continue');
   expect(await screen.findByText('step 1 / 3')).toBeVisible();
+});
+
+test('confirming a later step continues from it', async () => {
+  await pressControl('Next move');
+  await pressControl('It matches — continue');
+  expect(await screen.findByText('Solved')).toBeVisible();
+});
+
+test('the screen reader announces the compared step', async () => {
+  await pressControl('Go back a step');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'At step 1 of 3, your cube should look like this.',
+  );
 });
 
 test('leaving without a confirmation keeps the step', async () => {

@@ -1,28 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
-import { applyMoves } from '../../src/cube/moves';
-import { parseMoves } from '../../src/cube/notation';
-import { createSolvedState, isSolved } from '../../src/cube/state';
+import { isSolved } from '../../src/cube/state';
 import { createTestWorker } from '../fakes/worker';
 import { dragEmptySpace, readDrawnState, readProjection, waitForCube } from '../support/cubeView';
 import { enterState, pressLabel, resumeDraft } from '../support/editor';
-import { openPlayer } from '../support/player';
+import { createScrambledState, openPlayer, saveSolve } from '../support/player';
 import { createRandomState, createSeededRandom } from '../support/random';
 import { pressControl, renderApp, restartApp } from '../support/renderApp';
-
-const createScrambledState = (text) => applyMoves(createSolvedState(3), parseMoves(3, text));
 
 const FOUR_MOVE_STATE = createScrambledState("R U R' U'");
 const STATE_AT_STEP_1 = createScrambledState("R U R'");
 
 function pressRepeatedly(label, count) {
   for (let index = 0; index < count; index++) pressLabel(label);
-}
-
-async function saveSolve(title) {
-  await pressControl(/^Saved?$/);
-  fireEvent.changeText(screen.getByLabelText('Title'), title);
-  await act(async () => fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
 }
 
 test("acceptance check 3: the solution of R U R' U' has 4 moves and ends at Solved", async () => {
@@ -65,6 +56,13 @@ test('Play runs to the end', async () => {
   await openPlayer(createScrambledState('R U'));
   await pressControl('Play');
   expect(await screen.findByText('Solved')).toBeVisible();
+});
+
+test.each(['Save', 'Share'])('%s pauses the playback', async (label) => {
+  await openPlayer(FOUR_MOVE_STATE);
+  pressLabel('Play');
+  pressLabel(label);
+  expect(screen.queryByLabelText('Pause', { includeHiddenElements: true })).toBeNull();
 });
 
 test('pressing a move in the strip makes it the next move', async () => {
@@ -154,6 +152,13 @@ describe('solver dialog', () => {
     await pressControl('Retry');
 
     expect(await screen.findByText('step 0 / 4')).toBeVisible();
+  });
+
+  test('opens without a transition, so that iOS can dismiss it at once', async () => {
+    const solve = jest.fn(() => new Promise(() => undefined));
+    await resumeDraft(FOUR_MOVE_STATE, {}, { worker: { ...createTestWorker(), solve } });
+    pressLabel('Solve');
+    expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe('none');
   });
 
   test('Cancel aborts the search', async () => {

@@ -65,7 +65,7 @@ export async function resumeDraft(
   stores.draft.getState().setDraft({ ...createDraft(state, 'manual'), ...draftOverrides });
   await waitFor(async () => expect(await readStoredDraft({ storage })).not.toBeNull());
   const services = await renderApp({ ...serviceOverrides, storage });
-  await pressControl(/^Resume/);
+  await pressControl(/^Resume your \d×\d,/);
   await screen.findByLabelText(en.editor.flatView);
   return services;
 }

@@ -13,6 +13,7 @@ export function SolverDialog({ status, onRetry, onCancel }: Props) {
   const { t } = useTranslation();
   return (
     <Dialog
+      isTransient
       title={t(`solver.${status.kind}.title`)}
       message={t(`solver.${status.kind}.message`)}
       onDismiss={onCancel}

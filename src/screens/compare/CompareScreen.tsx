@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,57 +10,73 @@ import { FaceComparison } from './FaceComparison';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { applyMoves } from '../../cube/moves';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createEmptyState } from '../../cube/state';
+import { INPUT_ROUTES, removeEditorRoute } from '../../navigation';
 import type { ScreenProps } from '../../navigation';
 import { useIsCameraAvailable } from '../../platform/camera/useIsCameraAvailable';
 import { useDraftStore, usePlayerStore } from '../../stores/context';
 import { createDraft } from '../../stores/draft';
-import { spacing } from '../../theme';
+import { getStepState } from '../../stores/solutionStates';
+import type { CubeDraft } from '../../stores/types';
+import { sizes, spacing } from '../../theme';
 
 /** "My cube looks different". The Player's step changes only when the user confirms a match. */
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
   const { t } = useTranslation();
   const { solution } = route.params;
-  const { size, start, moves } = solution;
+  const { size, moves } = solution;
   const isCameraAvailable = useIsCameraAvailable();
   const setDraft = useDraftStore((state) => state.setDraft);
   const setActiveSolve = usePlayerStore((state) => state.setActiveSolve);
   const [stepIndex, setStepIndex] = useState(route.params.stepIndex);
-  const expectedState = applyMoves(start, moves.slice(0, stepIndex));
+  const expectedState = getStepState({ solution, stepIndex });
+  const intro = t('compare.intro', { step: stepIndex, total: moves.length });
+  useAnnouncement(intro);
 
   function continueFromStep() {
     setActiveSolve({ solution, stepIndex });
     navigation.goBack();
   }
 
-  function correctColours() {
-    setDraft(createDraft(expectedState, 'manual'));
-    navigation.replace('Editor');
+  function startInput(draft: CubeDraft) {
+    setDraft(draft);
+    navigation.dispatch(removeEditorRoute);
+    navigation.replace(INPUT_ROUTES[draft.source]);
   }
 
-  function rescanCube() {
-    setDraft(createDraft(createEmptyState(size), 'camera'));
-    navigation.replace('Scan');
-  }
+  const correctColours = () => startInput(createDraft(expectedState, 'manual'));
+  const rescanCube = () => startInput(createDraft(createEmptyState(size), 'camera'));
 
   return (
     <Screen title={t('compare.title')}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <AppText variant="caption" colour="textSecondary" isCentred aria-live="polite">
-          {t('compare.intro', { step: stepIndex, total: moves.length })}
+        <AppText variant="caption" colour="textSecondary" isCentred>
+          {intro}
         </AppText>
         <FaceComparison state={expectedState} />
       </ScrollView>
       <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          icon={Undo2}
-          label={t('compare.stepBack')}
-          disabled={stepIndex === 0}
-          onPress={() => setStepIndex(stepIndex - 1)}
-        />
+        <View style={styles.stepRow}>
+          <Button
+            variant="secondary"
+            icon={Undo2}
+            label={t('compare.stepBack')}
+            disabled={stepIndex === 0}
+            onPress={() => setStepIndex(stepIndex - 1)}
+            style={styles.stepBack}
+          />
+          <IconButton
+            isFilled
+            icon={Redo2}
+            label={t('player.status.next')}
+            disabled={stepIndex === moves.length}
+            onPress={() => setStepIndex(stepIndex + 1)}
+            style={styles.stepForward}
+          />
+        </View>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -84,5 +101,8 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  stepRow: { flexDirection: 'row', gap: spacing.sm },
+  stepBack: { flex: 1 },
+  stepForward: { width: sizes.button },
   actions: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
 });

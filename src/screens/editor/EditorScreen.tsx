@@ -13,6 +13,7 @@ import { Guide } from './Guide';
 import { NoticeCard } from './NoticeCard';
 import { RescanButton } from './RescanButton';
 import { Stage } from './Stage';
+import { StartedSolveCard } from './StartedSolveCard';
 import { useEditor } from './useEditor';
 import { useEditorView } from './useEditorView';
 import { useFillOffer } from './useFillOffer';
@@ -25,7 +26,7 @@ import { useIsCompact } from '../../components/useIsCompact';
 import type { Face } from '../../cube/types';
 import type { ScreenProps } from '../../navigation';
 import { useIsCameraAvailable } from '../../platform/camera/useIsCameraAvailable';
-import { useDraftStore } from '../../stores/context';
+import { useDraftStore, usePlayerStore } from '../../stores/context';
 import { spacing } from '../../theme';
 
 export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
@@ -34,11 +35,12 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
   const isCameraAvailable = useIsCameraAvailable();
   const playHaptic = useHaptics();
   const setStoredDraft = useDraftStore((state) => state.setDraft);
+  const setActiveSolve = usePlayerStore((state) => state.setActiveSolve);
   const editor = useEditor();
   const { draft, paintFacelet } = editor;
   const view = useEditorView();
   const solveFlow = useSolveFlow(draft, view.showFacelets);
-  const { diagnosis, dismissVerdict } = solveFlow;
+  const { verdictKind, diagnosis, dismissVerdict } = solveFlow;
   const { fillableCount, fillFacelets } = useFillOffer(editor);
   const [acknowledgedRotations, setAcknowledgedRotations] = useState<readonly Face[]>();
   usePreloadTables(draft.size);
@@ -70,6 +72,7 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
 
   function discardSolvedCube() {
     setStoredDraft(null);
+    setActiveSolve(null);
     navigation.popTo('Home', { tab: 'solve' });
   }
 
@@ -77,7 +80,8 @@ export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
     if (diagnosis && !emptyFaceletError) {
       return <DiagnosisCard diagnosis={diagnosis} editor={editor} solveFlow={solveFlow} />;
     }
-    if (solveFlow.isAlreadySolved) {
+    if (verdictKind === 'solveStarted') return <StartedSolveCard solveFlow={solveFlow} />;
+    if (verdictKind === 'alreadySolved') {
       return (
         <NoticeCard
           tone="success"

@@ -4,26 +4,23 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useShareSolution } from './useShareSolution';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { SpeedSlider } from '../../components/SpeedSlider';
-import type { Solution } from '../../stores/types';
 import { spacing } from '../../theme';
 
 type Props = {
-  solution: Solution;
   animSeconds: number;
   onAnimSecondsChange: (animSeconds: number) => void;
+  onShare: () => void;
   onCompare?: () => void;
 };
 
 /** The speed slider and the secondary actions. */
-export function PlayerOptions({ solution, animSeconds, onAnimSecondsChange, onCompare }: Props) {
+export function PlayerOptions({ animSeconds, onAnimSecondsChange, onShare, onCompare }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shareSolution = useShareSolution(solution);
   return (
     <View>
       <View style={styles.speedRow}>
@@ -54,7 +51,7 @@ export function PlayerOptions({ solution, animSeconds, onAnimSecondsChange, onCo
           icon={ShareIcon}
           colour="textSecondary"
           label={t('common.share')}
-          onPress={shareSolution}
+          onPress={onShare}
         />
       </View>
     </View>

@@ -1,5 +1,3 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,21 +9,20 @@ import { MoveStrip } from './MoveStrip';
 import { PlaybackControls } from './PlaybackControls';
 import { PlayerActions } from './PlayerActions';
 import type { SaveAction } from './PlayerActions';
+import { PlayerCube } from './PlayerCube';
 import { PlayerOptions } from './PlayerOptions';
 import { SolvedPanel } from './SolvedPanel';
 import { StageCard } from './StageCard';
-import { listStates } from './steps';
 import { createStepStickers } from './stepStickers';
 import { usePlayback } from './usePlayback';
-import { CubeView } from '../../components/cube3d/CubeView';
+import { useShareSolution } from './useShareSolution';
 import type { CubeViewHandle } from '../../components/cube3d/types';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useSolver } from '../../components/solving/useSolver';
-import { SuccessBurst } from '../../components/SuccessBurst';
 import { useIsCompact } from '../../components/useIsCompact';
 import type { SolveMethod } from '../../solvers/types';
 import { useSettingsStore } from '../../stores/context';
+import { listStates } from '../../stores/solutionStates';
 import type { Solution } from '../../stores/types';
 import { spacing } from '../../theme';
 
@@ -43,16 +40,7 @@ type Props = {
 };
 
 export function PlayerView(props: Props) {
-  const {
-    title,
-    solution,
-    stepIndex,
-    onStepChange,
-    onDone,
-    onSolutionChange,
-    onCompare,
-    saveAction,
-  } = props;
+  const { title, solution, stepIndex, onStepChange, onDone, onSolutionChange, onCompare } = props;
   const { size, moves } = solution;
   const { t } = useTranslation();
   const isCompact = useIsCompact();
@@ -61,6 +49,7 @@ export function PlayerView(props: Props) {
   const [animSeconds, setAnimSeconds] = useState(defaultAnimSeconds);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const { startSolve, solverDialog } = useSolver();
+  const shareSolution = useShareSolution(solution);
 
   const states = useMemo(() => listStates(solution), [solution]);
   const stickers = useMemo(
@@ -73,6 +62,16 @@ export function PlayerView(props: Props) {
   const { activeTurn } = playback;
   const moveIndex = activeTurn?.moveIndex ?? stepIndex;
   const isSolved = moveIndex === moves.length;
+
+  /** For an action that covers the Player, which must not advance out of sight. */
+  const pauseBefore = (action: () => void) => () => {
+    playback.pausePlayback();
+    action();
+  };
+  const saveAction = props.saveAction && {
+    ...props.saveAction,
+    onPress: pauseBefore(props.saveAction.onPress),
+  };
 
   function changeMethod(method: SolveMethod) {
     if (onSolutionChange === undefined) return;
@@ -109,30 +108,22 @@ export function PlayerView(props: Props) {
             <HoldHint state={states[moveIndex]} />
           </View>
         )}
-        <View style={styles.cubeArea}>
-          <CubeView
-            ref={cubeView}
-            stickers={stickers}
-            label={t('player.cube', { step: stepIndex, total: moves.length })}
-            arrowMove={isSolved || activeTurn?.isReversed ? null : moves[moveIndex]}
-            style={styles.cubeArea}
-          />
-          {isSolved && <SuccessBurst />}
-          {isCompact && !isSolved && (
-            <IconButton
-              isFilled
-              icon={areOptionsOpen ? X : SlidersHorizontal}
-              label={t(areOptionsOpen ? 'common.close' : 'player.options')}
-              onPress={() => setAreOptionsOpen(!areOptionsOpen)}
-              style={styles.optionsButton}
-            />
-          )}
-        </View>
+        <PlayerCube
+          ref={cubeView}
+          stickers={stickers}
+          label={t('player.cube', { step: stepIndex, total: moves.length })}
+          arrowMove={isSolved || activeTurn?.isReversed ? null : moves[moveIndex]}
+          isSolved={isSolved}
+          areOptionsOpen={areOptionsOpen}
+          onToggleOptions={() => setAreOptionsOpen(!areOptionsOpen)}
+        />
         {isSolved ? (
           <SolvedPanel
             solution={solution}
             saveAction={saveAction}
             onPrevious={playback.stepBackward}
+            onShare={shareSolution}
+            onCompare={onCompare}
             onDone={onDone}
           />
         ) : (
@@ -154,9 +145,9 @@ export function PlayerView(props: Props) {
             />
             {areOptionsShown && (
               <PlayerOptions
-                solution={solution}
                 animSeconds={animSeconds}
                 onAnimSecondsChange={setAnimSeconds}
+                onShare={pauseBefore(shareSolution)}
                 onCompare={onCompare}
               />
             )}
@@ -172,6 +163,4 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm },
   compactContent: { gap: spacing.xs },
   section: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  cubeArea: { flex: 1 },
-  optionsButton: { position: 'absolute', top: spacing.xs, right: spacing.screen },
 });

@@ -1,18 +1,15 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlayerView } from './PlayerView';
 import { SaveDialog } from './SaveDialog';
 import { useShowToast } from '../../components/Toast';
+import { removeEditorRoute } from '../../navigation';
 import type { ScreenProps } from '../../navigation';
-import {
-  useDraftStore,
-  useHistoryStore,
-  usePlayerStore,
-  useSavedTitle,
-} from '../../stores/context';
-import type { ActiveSolve } from '../../stores/types';
+import { useHistoryStore, usePlayerStore, useSavedTitle, useStores } from '../../stores/context';
+import { isRedundantDraft } from '../../stores/draft';
+import type { ActiveSolve, Solution } from '../../stores/types';
 
 /** Follows the solution for a physical cube. Its step is stored, so it survives a restart. */
 export function SolvePlayer() {
@@ -28,28 +25,37 @@ function ActiveSolvePlayer({ solution, stepIndex }: ActiveSolve) {
   const navigation = useNavigation<ScreenProps<'Player'>['navigation']>();
   const showToast = useShowToast();
   const setActiveSolve = usePlayerStore((state) => state.setActiveSolve);
-  const setDraft = useDraftStore((state) => state.setDraft);
+  const stores = useStores();
   const saveSolve = useHistoryStore((state) => state.saveSolve);
   const savedTitle = useSavedTitle(solution.id);
   const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
+
+  /** Keeps a draft that the user changed after solving it. */
+  function discardRedundantDraft() {
+    const { draft, setDraft } = stores.draft.getState();
+    if (draft === null || !isRedundantDraft(draft, solution)) return;
+    setDraft(null);
+    navigation.dispatch(removeEditorRoute);
+  }
 
   async function saveSolution(title: string) {
     setIsSaveDialogOpen(false);
     if (!(await saveSolve(solution, title))) return;
     showToast({ message: t('player.savedMessage') });
-    setDraft(null);
-    // Without its draft, the editor below this screen has nothing to go back to.
-    const state = navigation.getState();
-    const routes = state.routes.filter(({ name }) => name !== 'Editor');
-    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+    discardRedundantDraft();
+  }
+
+  /** `createdAt` is kept, so that a draft changed since then does not become the source draft. */
+  function replaceSolution(nextSolution: Solution) {
+    setActiveSolve({ solution: { ...nextSolution, createdAt: solution.createdAt }, stepIndex: 0 });
   }
 
   function closePlayer() {
-    navigation.popTo('Home', { tab: 'solve' });
     if (stepIndex === solution.moves.length) {
+      discardRedundantDraft();
       setActiveSolve(null);
-      setDraft(null);
     }
+    navigation.popTo('Home', { tab: 'solve' });
   }
 
   return (
@@ -59,9 +65,7 @@ function ActiveSolvePlayer({ solution, stepIndex }: ActiveSolve) {
         solution={solution}
         stepIndex={stepIndex}
         onStepChange={(nextStepIndex) => setActiveSolve({ solution, stepIndex: nextStepIndex })}
-        onSolutionChange={(nextSolution) =>
-          setActiveSolve({ solution: nextSolution, stepIndex: 0 })
-        }
+        onSolutionChange={replaceSolution}
         onCompare={() => navigation.navigate('Compare', { solution, stepIndex })}
         saveAction={{ isSaved: savedTitle !== null, onPress: () => setIsSaveDialogOpen(true) }}
         onDone={closePlayer}

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SaveAction } from './PlayerActions';
-import { useShareSolution } from './useShareSolution';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -22,13 +21,21 @@ type Props = {
   solution: Solution;
   saveAction?: SaveAction;
   onPrevious: () => void;
+  onShare: () => void;
+  onCompare?: () => void;
   onDone: () => void;
 };
 
-export function SolvedPanel({ solution, saveAction, onPrevious, onDone }: Props) {
+export function SolvedPanel({
+  solution,
+  saveAction,
+  onPrevious,
+  onShare,
+  onCompare,
+  onDone,
+}: Props) {
   const { t } = useTranslation();
   const { size, moves } = solution;
-  const shareSolution = useShareSolution(solution);
   const playHaptic = useHaptics();
   const playSuccessHaptic = useEffectEvent(() => playHaptic('success'));
   useEffect(() => playSuccessHaptic(), []);
@@ -50,14 +57,10 @@ export function SolvedPanel({ solution, saveAction, onPrevious, onDone }: Props)
           variant="secondary"
           icon={ChevronLeft}
           label={t('player.previous')}
+          disabled={moves.length === 0}
           onPress={onPrevious}
         />
-        <Button
-          variant="secondary"
-          icon={ShareIcon}
-          label={t('common.share')}
-          onPress={shareSolution}
-        />
+        <Button variant="secondary" icon={ShareIcon} label={t('common.share')} onPress={onShare} />
       </ButtonRow>
       <ButtonRow>
         {saveAction && (
@@ -70,6 +73,9 @@ export function SolvedPanel({ solution, saveAction, onPrevious, onDone }: Props)
         )}
         <Button label={t('common.done')} onPress={onDone} />
       </ButtonRow>
+      {onCompare && (
+        <Button variant="link" label={t('player.looksDifferent')} onPress={onCompare} />
+      )}
     </View>
   );
 }

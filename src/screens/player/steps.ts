@@ -1,5 +1,5 @@
-import { applyMove, invertMoves } from '../../cube/moves';
-import type { CubeState, Move } from '../../cube/types';
+import { invertMoves } from '../../cube/moves';
+import type { Move } from '../../cube/types';
 import { BEGINNER_STAGE_IDS } from '../../solvers/types';
 import type { AlgorithmId, BeginnerStageId, StageId, StepGroup } from '../../solvers/types';
 import type { Solution } from '../../stores/types';
@@ -15,13 +15,6 @@ export interface StageRange extends StepRange {
 }
 
 export type GroupRange = StepRange & StepGroup;
-
-/** The state before each step, followed by the final state. */
-export function listStates({ start, moves }: Solution): CubeState[] {
-  const states = [start];
-  moves.forEach((move, index) => states.push(applyMove(states[index], move)));
-  return states;
-}
 
 /** The moves that take the cube from one step to another, in either direction. */
 export function getMovesBetween(

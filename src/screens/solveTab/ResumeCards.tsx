@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CubeThumbnail } from '../../components/CubeThumbnail';
 import { RowCard } from '../../components/RowCard';
 import { createStickers } from '../../components/stickers';
-import { applyMoves } from '../../cube/moves';
 import { isScanUnfinished } from '../../stores/draft';
+import { getStepState } from '../../stores/solutionStates';
 import type { ActiveSolve, CubeDraft } from '../../stores/types';
 
 const THUMBNAIL_WIDTH = 44;
@@ -34,7 +34,7 @@ export function ResumeSolutionCard({ activeSolve }: { activeSolve: ActiveSolve }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { solution, stepIndex } = activeSolve;
-  const state = applyMoves(solution.start, solution.moves.slice(0, stepIndex));
+  const state = getStepState(activeSolve);
   return (
     <RowCard
       picture={<CubeThumbnail stickers={createStickers(state)} width={THUMBNAIL_WIDTH} />}

@@ -3,7 +3,7 @@ import { formatMoves, parseMoves } from '../../cube/notation';
 import type { CubeState, Move } from '../../cube/types';
 import { mergeMoves } from '../shared/moveSequences';
 import { createSearchBudget } from '../shared/searchBudget';
-import type { SearchBudget, SearchLimits } from '../shared/searchBudget';
+import type { SearchBudget } from '../shared/searchBudget';
 import { createThreeByThreeStage } from '../threeByThree/solver';
 import type { Search, Tables } from '../types';
 import { createReductionModel } from './model';
@@ -12,7 +12,8 @@ import { isReduced, toThreeByThree } from './reducedState';
 import { createReductionSearch } from './reduction';
 import { listStages } from './stages';
 
-const SEARCH_LIMITS: SearchLimits = { nodeLimit: 280_000, cutoffMs: 6000 };
+const CUTOFF_MS = 6000;
+const NODE_LIMIT = 280_000;
 
 /** The reduction often ends below its limit, and the 3x3 stage then takes more of the total. */
 const REDUCTION_NODE_LIMIT = 240_000;
@@ -30,9 +31,10 @@ export function createFourByFourSearch(tables: Tables): Search {
   const searchThreeByThree = createThreeByThreeStage(tables);
 
   /** Finds a complete solution first, and then shortens it until `budget` stops the search. */
-  function solveByReduction(state: CubeState, budget: SearchBudget, targetMoveCount: number) {
+  function solveByReduction(state: CubeState, budget: SearchBudget, targetMoveCount?: number) {
     let bestSolution: Move[] | null = null;
     const getBestLength = () => bestSolution?.length ?? Infinity;
+    const isTargetMet = () => getBestLength() <= (targetMoveCount ?? 0);
 
     /** Replaces `bestSolution` if `reduction` leads to a shorter one. */
     function solveLastStage(
@@ -57,17 +59,19 @@ export function createFourByFourSearch(tables: Tables): Search {
       searchReductions(state, budget.createStageBudget(REDUCTION_NODE_LIMIT), (reduction) => {
         shortestReduction = reduction;
         solveLastStage(reduction, QUICK_THREE_BY_THREE_NODE_LIMIT, Infinity);
-        return getBestLength() <= targetMoveCount;
+        return isTargetMet();
       });
     }
-    if (!budget.isCancelled() && getBestLength() > targetMoveCount) {
-      solveLastStage(shortestReduction, THREE_BY_THREE_NODE_LIMIT, targetMoveCount);
+    if (!budget.isCancelled() && !isTargetMet()) {
+      const nodeLimit = targetMoveCount === undefined ? THREE_BY_THREE_NODE_LIMIT : Infinity;
+      solveLastStage(shortestReduction, nodeLimit, targetMoveCount ?? 0);
     }
     return bestSolution;
   }
 
-  return (state, host, { targetMoveCount = 0 } = {}) => {
-    const budget = createSearchBudget(host, SEARCH_LIMITS);
+  return (state, host, { targetMoveCount } = {}) => {
+    const nodeLimit = targetMoveCount === undefined ? NODE_LIMIT : Infinity;
+    const budget = createSearchBudget(host, { nodeLimit, cutoffMs: CUTOFF_MS });
     // A reduced cube stays in the 3x3 stage, unless wide moves give an optimal solution.
     const maxLength = isReduced(state) ? MAX_OPTIMAL_LENGTH : MAX_NEAR_SOLVED_LENGTH;
     const moves =

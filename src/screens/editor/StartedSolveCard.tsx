@@ -17,7 +17,7 @@ export function StartedSolveCard({ solveFlow }: { solveFlow: SolveFlow }) {
       onDismiss={solveFlow.dismissVerdict}
     >
       <Button
-        variant="link"
+        variant="text"
         label={t('editor.started.restart')}
         onPress={() => solveFlow.solveDraft({ allowsAnyScheme: true, isRestart: true })}
         style={styles.restart}

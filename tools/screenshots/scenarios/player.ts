@@ -27,6 +27,12 @@ export const runScenario: Scenario = async (app, capture) => {
   await jumpToStep(3);
   await capture('step');
 
+  await app.tapControl(t('common.back'));
+  await app.tapControl(t('editor.solve'));
+  await capture('solve-again');
+  await app.tapControl(t('editor.started.resume'));
+  await app.waitForText(t('player.previous'));
+
   await openOptions();
   await capture('options');
   await app.tapControl(t('player.looksDifferent'));

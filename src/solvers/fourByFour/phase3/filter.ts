@@ -10,15 +10,8 @@ import { createRange } from '../../../cube/geometry';
 /** With at most this many moves left, a node must be exactly that far from the goal. */
 export const WHOLE_STATE_DEPTH = 7;
 
-/**
- * With more moves left, only its pairing is tested: against the narrow radius at the next depth,
- * and the wide radius beyond. Both are below the depth, which loses the few solutions that spend
- * nearly every move on the pairing, and prunes seven times as many nodes for each move of margin.
- */
-export const NARROW_PAIRING_RADIUS = 7;
-export const WIDE_PAIRING_RADIUS = 8;
-export const NARROW_PAIRING_DEPTH = WHOLE_STATE_DEPTH + 1;
-export const WIDE_PAIRING_DEPTH = WHOLE_STATE_DEPTH + 2;
+/** With more moves left, its pairing must be at most this far from solved, whatever its centres. */
+export const PAIRING_RADIUS = 8;
 
 export const FILTER_LENGTH = 9_190_000;
 export const INDEX_SCALE = FILTER_LENGTH / 2 ** 32;
@@ -43,7 +36,7 @@ export function createBitPatterns(): Uint8Array {
 
 /** The term of the hash that selects the set for `depth`. */
 export function getHashOffset(depth: number): number {
-  return (depth < WIDE_PAIRING_DEPTH ? depth : WIDE_PAIRING_DEPTH) * DEPTH_MULTIPLIER;
+  return (depth <= WHOLE_STATE_DEPTH ? depth : PAIRING_RADIUS) * DEPTH_MULTIPLIER;
 }
 
 /** The hash of the first probe. `centres` counts only up to `WHOLE_STATE_DEPTH`. */

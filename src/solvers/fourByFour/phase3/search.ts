@@ -17,14 +17,15 @@ import {
   PAIRING_MULTIPLIER,
   PATTERN_INDEX_MASK,
   WHOLE_STATE_DEPTH,
-  WIDE_PAIRING_DEPTH,
 } from './filter';
 import { buildPairingMoveTable, CHUNK_RANGE, readPairing, SOLVED_PAIRING } from './pairing';
 
 /**
- * The pairing filter applies from `WIDE_PAIRING_DEPTH` down, and in a longer search from this many
- * moves in. Each unfiltered move multiplies the node count by 13.
+ * The filter applies from this depth down, and in a longer search after the first three moves. Above
+ * `PAIRING_RADIUS` it loses the solutions that spend nearly every move on the pairing, but each
+ * unfiltered move would multiply the node count by 13.
  */
+const MIN_FILTER_DEPTH = 9;
 const UNFILTERED_MOVE_COUNT = 3;
 
 /**
@@ -105,7 +106,7 @@ export function createPhase3Search(tables: Tables, model: ReductionModel): Phase
     const pairing = readPairing(pieces.pairs);
     const centres = rankCentres(readCentres(pieces));
     for (let length = 0; length <= maxLength; length++) {
-      filterDepth = Math.max(WIDE_PAIRING_DEPTH, length - UNFILTERED_MOVE_COUNT);
+      filterDepth = Math.max(MIN_FILTER_DEPTH, length - UNFILTERED_MOVE_COUNT);
       const isPruned =
         length <= filterDepth && !isProbeSet(filter, patterns, hashState(pairing, centres, length));
       if (isPruned) continue;

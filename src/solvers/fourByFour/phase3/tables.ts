@@ -9,12 +9,9 @@ import {
   FILTER_LENGTH,
   getSecondHash,
   hashState,
-  NARROW_PAIRING_DEPTH,
-  NARROW_PAIRING_RADIUS,
+  PAIRING_RADIUS,
   setProbe,
   WHOLE_STATE_DEPTH,
-  WIDE_PAIRING_DEPTH,
-  WIDE_PAIRING_RADIUS,
 } from './filter';
 import { buildPairingMoveTable, movePairing, SOLVED_PAIRING } from './pairing';
 
@@ -72,14 +69,10 @@ function buildFilter(model: ReductionModel, centreMoves: Int32Array): Uint8Array
   );
   visitNeighbourhood(
     SOLVED_PAIRING,
-    WIDE_PAIRING_RADIUS,
+    PAIRING_RADIUS,
     (pairing, column) => movePairing(pairingMoves, pairing, column),
     (pairing) => pairing,
-    (pairing, distance) => {
-      addState(pairing, SOLVED_CENTRE_VALUE, WIDE_PAIRING_DEPTH);
-      if (distance <= NARROW_PAIRING_RADIUS)
-        addState(pairing, SOLVED_CENTRE_VALUE, NARROW_PAIRING_DEPTH);
-    },
+    (pairing) => addState(pairing, SOLVED_CENTRE_VALUE, PAIRING_RADIUS),
   );
   // A table byte cannot be 0. One bit matches no pattern, so it stands for an empty byte.
   return filter.map((byte) => byte || 1);

@@ -6,9 +6,12 @@ import {
   doubleTapEmptySpace,
   dragEmptySpace,
   getCubeBox,
+  getProjection,
+  holdTouch,
   pinchCube,
   swipeLayers,
 } from '../../tools/harness/cube';
+import { createSwipePoints } from '../../tools/harness/cubeInput';
 import { openPractice, scrambleCube } from '../../tools/harness/practice';
 
 const MAX_DRAW_CALL_COUNT = 20;
@@ -80,6 +83,22 @@ test('an idle 4x4 draws nothing while the timer runs', async () => {
   await setTimeout(2 * IDLE_INTERVAL_MS);
 
   expect(await readDrawCallCounts(app)).toHaveLength(frameCount);
+});
+
+test('a swipe that starts before the previous finger lifts is a move', async () => {
+  const app = await openCube(3);
+  const projection = await getProjection(app, 3);
+  const [firstPoints, secondPoints] = parseMoves(3, 'R U').map((move) =>
+    createSwipePoints(projection, move),
+  );
+
+  const firstTouch = await holdTouch(app, firstPoints);
+  const secondTouch = await holdTouch(app, secondPoints);
+  await firstTouch.end();
+  await secondTouch.end();
+
+  await waitUntilIdle(app);
+  expect(await app.getVisibleText()).toContain('2 moves');
 });
 
 test('a double tap undoes a drag on empty space', async () => {

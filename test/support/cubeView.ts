@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Color, LinearSRGBColorSpace, Matrix3 } from 'three';
@@ -20,6 +21,8 @@ import { renderLog } from '../fakes/gl';
 
 const VIEWPORT = { width: 360, height: 360 };
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, ...VIEWPORT } } };
+/** The library does not export its own. */
+const TouchEventType = { TOUCHES_DOWN: 1, TOUCHES_MOVE: 2, TOUCHES_UP: 3 };
 const IDLE_INTERVAL_MS = 60;
 const IDLE_TIMEOUT_MS = 10_000;
 
@@ -88,12 +91,18 @@ function fireGesture(testId: string, events: object[]): void {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
+/** The library's jest utilities send no touch events. */
+function fireTouch(eventType: number, point: ScreenPoint): void {
+  const { handlerTag } = getByGestureTestId('cube-pan');
+  const event = { handlerTag, eventType, changedTouches: [{ id: 0, ...point }] };
+  act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+}
+
 function fireDrag([start, ...rest]: ScreenPoint[]): void {
-  fireGesture('cube-pan', [
-    { state: State.BEGAN, ...start },
-    ...rest.map((point) => ({ state: State.ACTIVE, ...point })),
-    { state: State.END, ...rest[rest.length - 1], velocityX: 0, velocityY: 0 },
-  ]);
+  fireTouch(TouchEventType.TOUCHES_DOWN, start);
+  rest.forEach((point) => fireTouch(TouchEventType.TOUCHES_MOVE, point));
+  fireTouch(TouchEventType.TOUCHES_UP, rest[rest.length - 1]);
+  fireGesture('cube-pan', [{ state: State.END, velocityX: 0, velocityY: 0 }]);
 }
 
 function fireTap(testId: string, point: ScreenPoint): void {

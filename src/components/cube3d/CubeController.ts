@@ -1,6 +1,6 @@
 import { MathUtils } from 'three';
 
-import { getCubeScreenWidth, pickFacelet } from './camera';
+import { getCubeScreenWidth, pickFacelet, subtractPoints } from './camera';
 import type { Projection, ScreenPoint, Viewport } from './camera';
 import { easeInOut, easeOut } from './easing';
 import { getMoveRotation, QUARTER_TURN } from './layerRotation';
@@ -44,10 +44,6 @@ type ControllerProps = Pick<
 type Drag =
   | { kind: 'view'; previous: ScreenPoint }
   | { kind: 'layer'; start: ScreenPoint; swipe: LayerSwipe; angle: number };
-
-function subtractPoints(a: ScreenPoint, b: ScreenPoint): ScreenPoint {
-  return { x: a.x - b.x, y: a.y - b.y };
-}
 
 /** The state of a `CubeView` that changes per frame. It is kept out of React's render cycle. */
 export class CubeController implements CubeViewHandle {
@@ -93,6 +89,7 @@ export class CubeController implements CubeViewHandle {
     const previous = this.props;
     this.props = props;
     if (props.stickers.size !== previous.stickers.size) this.skipTurns();
+    if (props.onLayerTurn === undefined) this.cancelLayerDrag();
     if (props.stickers !== previous.stickers || props.arrowMove !== previous.arrowMove) {
       this.notifyListeners();
     }
@@ -145,8 +142,6 @@ export class CubeController implements CubeViewHandle {
   }
 
   handlePinch(scaleChange: number): void {
-    // A thumb that lands before the other one lifts is a pinch too, and must not drop that turn.
-    if (this.drag?.kind === 'layer') this.endDrag({ x: 0, y: 0 });
     this.orbit.scaleZoom(scaleChange);
   }
 
@@ -178,6 +173,10 @@ export class CubeController implements CubeViewHandle {
     }
   }
 
+  isDraggingLayer(): boolean {
+    return this.drag?.kind === 'layer';
+  }
+
   /** `velocity` is in points per second. */
   endDrag(velocity: ScreenPoint): void {
     const { drag } = this;
@@ -201,7 +200,7 @@ export class CubeController implements CubeViewHandle {
   }
 
   private cancelLayerDrag(): void {
-    if (this.drag?.kind === 'layer') this.drag = null;
+    if (this.isDraggingLayer()) this.drag = null;
   }
 
   private getDragRotation(): LayerRotation | null {

@@ -35,6 +35,10 @@ const BOUNDING_RADIUS = Math.sqrt(3) / 2;
 /** The sphere's share of the viewport at zoom 1. The rest is for the glow and for view drags. */
 const VIEWPORT_FILL = 0.91;
 
+export function subtractPoints(a: ScreenPoint, b: ScreenPoint): ScreenPoint {
+  return { x: a.x - b.x, y: a.y - b.y };
+}
+
 export function clampZoom(zoom: number): number {
   return MathUtils.clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }

@@ -1,10 +1,8 @@
 import { Gesture } from 'react-native-gesture-handler';
 
-import type { ScreenPoint } from './camera';
 import type { CubeController } from './CubeController';
+import { DRAG_THRESHOLD, TouchTracker, ZERO_VELOCITY } from './TouchTracker';
 
-/** In points. A shorter movement is a tap, and a longer one is a drag with a locked axis. */
-const DRAG_THRESHOLD = 10;
 /** In points. Drags that start this close to the left edge are left to the system's back swipe. */
 const BACK_SWIPE_WIDTH = 24;
 const MAX_DOUBLE_TAP_DISTANCE = 40;
@@ -12,30 +10,31 @@ const MAX_DOUBLE_TAP_DELAY_MS = 300;
 
 /** The callbacks run on the JS thread, because three and the controller exist only there. */
 export function createCubeGesture(controller: CubeController) {
-  // Phones measure `translationX` from the activation, so it lacks the first points of a drag.
-  const touchDown: { point: ScreenPoint } = { point: { x: 0, y: 0 } };
+  const tracker = new TouchTracker(controller);
 
+  // The pan's own position averages all touches, so drags follow the touch events instead.
   const pan = Gesture.Pan()
     .withTestId('cube-pan')
     .runOnJS(true)
-    .maxPointers(1)
     .minDistance(DRAG_THRESHOLD)
     .hitSlop({ left: -BACK_SWIPE_WIDTH })
-    .onBegin(({ x, y }) => {
-      touchDown.point = { x, y };
-    })
-    .onStart(({ x, y }) => controller.startDrag(touchDown.point, { x, y }))
-    .onUpdate(({ x, y }) => controller.moveDrag({ x, y }))
-    .onEnd(({ x, y, velocityX, velocityY }, isReleased) => {
-      // A second finger cancels the drag, and its event no longer describes the first finger.
-      if (isReleased) controller.moveDrag({ x, y });
-      controller.endDrag(isReleased ? { x: velocityX, y: velocityY } : { x: 0, y: 0 });
-    });
+    .onTouchesDown(({ changedTouches }) =>
+      changedTouches.forEach((touch) => tracker.addTouch(touch)),
+    )
+    .onTouchesMove(({ changedTouches }) =>
+      changedTouches.forEach((touch) => tracker.moveTouch(touch)),
+    )
+    .onTouchesUp(({ changedTouches }) =>
+      changedTouches.forEach((touch) => tracker.removeTouch(touch)),
+    )
+    .onFinalize(({ velocityX, velocityY }, isReleased) =>
+      tracker.endGesture(isReleased ? { x: velocityX, y: velocityY } : ZERO_VELOCITY),
+    );
 
   const pinch = Gesture.Pinch()
     .withTestId('cube-pinch')
     .runOnJS(true)
-    .onChange(({ scaleChange }) => controller.handlePinch(scaleChange));
+    .onChange(({ scaleChange }) => tracker.handlePinch(scaleChange));
 
   const tap = Gesture.Tap()
     .withTestId('cube-tap')

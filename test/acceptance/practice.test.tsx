@@ -73,6 +73,18 @@ test('acceptance check 9: Help opens the Player at the current cube, and marks t
   expect(await screen.findByLabelText(/^2×2 practice, Assisted/)).toBeVisible();
 });
 
+test('Help solves a 4x4 whose centres a slice turn has moved', async () => {
+  await startScrambled(4);
+  swipeLayers(parseMoves(4, '2R'));
+
+  await pressControl('Help');
+  await pressNextUntilSolved();
+  await pressControl('Done');
+  await pressControl('History', 'tab');
+
+  expect(await screen.findByLabelText(/^4×4 practice, Assisted/)).toBeVisible();
+});
+
 test('acceptance check 10: checks 3 and 8 pass without a network', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Offline'));
   const services = await renderApp();

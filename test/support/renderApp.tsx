@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import type { Services } from '../../src/platform/services';
@@ -24,7 +24,7 @@ export async function renderApp(overrides: Partial<Services> = {}): Promise<Serv
 
 /** Unmounts the app and renders it again on the same storage. */
 export async function restartApp(services: Services): Promise<void> {
-  screen.unmount();
+  await cleanupAsync();
   await renderApp(services);
 }
 

@@ -1,9 +1,9 @@
-import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DAYLIGHT_COLOURS } from '../../../test/fakes/camera';
 import { createTestWorker } from '../../../test/fakes/worker';
 import { createRandomState, createSeededRandom } from '../../../test/support/random';
-import { pressControl, renderApp } from '../../../test/support/renderApp';
+import { pressControl, restartApp } from '../../../test/support/renderApp';
 import {
   captureFace,
   layOutViewfinder,
@@ -111,8 +111,7 @@ test('Resume after a restart continues at the next face', async () => {
   const { services } = await startScan(2, { state });
   await scanFaces(2);
   await screen.findByText('Back face');
-  await cleanupAsync();
-  await renderApp(services);
+  await restartApp(services);
   await pressControl(/^Resume/);
 
   expect(await screen.findByRole('progressbar', { name: 'Face 3 of 6' })).toBeOnTheScreen();

@@ -28,6 +28,9 @@ import { buildPairingMoveTable, CHUNK_RANGE, readPairing, SOLVED_PAIRING } from 
 const MIN_FILTER_DEPTH = 9;
 const UNFILTERED_MOVE_COUNT = 3;
 
+/** With nearly paired wings the filter prunes little, and one prefix could take the whole budget. */
+const NODE_LIMIT = 4000;
+
 /**
  * A short solution of at most `maxLength` moves that may follow `previousMoves`. Returns `null`
  * when it finds none, or when `budget` stops it.
@@ -52,11 +55,12 @@ export function createPhase3Search(tables: Tables, model: ReductionModel): Phase
 
   return (pieces, previousMoves, maxLength, budget) => {
     let filterDepth = 0;
+    let nodeCount = 0;
 
     /**
      * Returns the `depth` moves that solve the state. Invariant: the state is in the filter if
      * `depth` is at most `filterDepth`. The loop inlines `movePairing`, `hashState` and the first
-     * `isProbeSet`; a row is an offset into the table of that name, and a column is a move.
+     * `isProbeSet`; a table entry is at its row offset plus the column of the move.
      */
     function visitNode(
       pairing: number,
@@ -67,7 +71,7 @@ export function createPhase3Search(tables: Tables, model: ReductionModel): Phase
       if (depth === 0) {
         return pairing === SOLVED_PAIRING && centres === SOLVED_CENTRE_VALUE ? [] : null;
       }
-      if (budget.spendNodes(1)) return null;
+      if (++nodeCount > NODE_LIMIT || budget.spendNodes(1)) return null;
 
       const table = pairingMoves;
       const lowHalf = pairing & 0xffffff;

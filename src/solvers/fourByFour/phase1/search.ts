@@ -38,7 +38,9 @@ export function createPhase1Search(tables: Tables, model: ReductionModel): Phase
         if ((moveMask & 1) === 0) continue;
         const child = lowMoves[lowRow + move] | highMoves[highRow + move];
         const rank = lowRanks[child & LOW_HALF] + highRanks[child >> HALF_BIT_COUNT];
-        if (distances[rank] > remaining) continue;
+        const entry = distances[rank];
+        // Phase 2 covers the paths that stay at the goal, which near the goal are nearly all paths.
+        if (entry > remaining || (entry === 1 && remaining > 1)) continue;
         path[length - remaining] = move;
         if (visitNode(child, remaining - 1, move)) return true;
       }

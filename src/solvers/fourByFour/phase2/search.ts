@@ -13,8 +13,15 @@ import { getAxisValue, getSideValue, SIDE_COUNT } from './coordinates';
 import { loadSuffixTables, SUFFIX_LENGTH } from './suffixes';
 
 /**
+ * Solutions from one start share most of their wing state, so they succeed or fail together. Past
+ * this many nodes, another start is the better use of the budget.
+ */
+const NODE_LIMIT = 10_000;
+
+/**
  * Calls `onSolution` with each solution of exactly `length` moves that may follow
- * `previousMoves`. Stops, and returns true, when `onSolution` or `budget` returns true.
+ * `previousMoves`, up to `NODE_LIMIT`. Stops, and returns true, when `onSolution` or `budget`
+ * returns true.
  */
 export type Phase2Search = (
   pieces: PieceState,
@@ -37,6 +44,7 @@ export function createPhase2Search(tables: Tables, model: ReductionModel): Phase
     onSolution,
   ) => {
     const path = new Array<number>(length);
+    let nodeCount = 0;
 
     /** True when, after the moves of `path` before the suffix, some suffix splits every pair. */
     function hasSplittingSuffix(coordinate: number): boolean {
@@ -85,6 +93,7 @@ export function createPhase2Search(tables: Tables, model: ReductionModel): Phase
       if (remaining === 0) return solvesWings() && onSolution(path);
       const coordinate = axisValue * SIDE_COUNT + sideValue;
       if (remaining === SUFFIX_LENGTH && !hasSplittingSuffix(coordinate)) return false;
+      if (++nodeCount > NODE_LIMIT) return false;
       if (budget.spendNodes(1)) return true;
 
       const axisRow = axisValue * MOVE_COUNT;

@@ -14,8 +14,12 @@ import type { PieceState } from './pieceState';
 /** The shortest phase 1 solutions of all frames together; nearly all have at most 7 moves. */
 const PHASE_1_SOLUTION_COUNT = 1000;
 
-/** Phase 3 finds a solution this short for 1 prefix in 13, which gives a first answer quickly. */
-const MAX_PHASE_3_LENGTH = 13;
+/**
+ * Phase 3 finds a solution of this length for about 1 prefix in 12, which gives a first answer
+ * quickly. Short prefixes are rare, so after one it may continue up to `FIRST_REDUCTION_LENGTH`.
+ */
+const FIRST_PHASE_3_LENGTH = 13;
+const FIRST_REDUCTION_LENGTH = 26;
 
 /**
  * Prefixes of `LONG_PREFIX_LENGTH` or more are too many to exhaust, and only 1 in 6,000 has a phase
@@ -78,7 +82,8 @@ export function createReductionSearch(tables: Tables, model: ReductionModel): Re
     /** Returns true when the search must stop. */
     function completePrefix(start: Phase1Solution, phase2Moves: readonly number[]): boolean {
       const prefix = [...start.moves, ...phase2Moves];
-      const maxLength = Math.min(MAX_PHASE_3_LENGTH, bestLength - 1 - prefix.length);
+      const firstLength = Math.max(FIRST_PHASE_3_LENGTH, FIRST_REDUCTION_LENGTH - prefix.length);
+      const maxLength = Math.min(firstLength, bestLength - 1 - prefix.length);
       const pieces = movePieces(model, start.pieces, phase2Moves);
       const phase3Moves = searchPhase3(pieces, prefix, maxLength, budget);
       if (phase3Moves === null) return budget.spendNodes(PREFIX_COST);

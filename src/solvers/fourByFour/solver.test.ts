@@ -161,6 +161,14 @@ describe('limits', () => {
     expect(solveAndReplay(randomState, undefined, host)).toEqual(expected);
   });
 
+  test('a flipped edge on solved centres gets a first solution early in the budget', () => {
+    let pollCount = 0;
+    const host = { ...STOPPED_CLOCK_HOST, reportProgress: () => pollCount++ };
+    solveAndReplay(createState(`${FLIPPED_EDGE_PARITY} ${OUTER_SCRAMBLE}`), FIRST_SOLUTION, host);
+    // The budget polls every 1,000 nodes.
+    expect(pollCount).toBeLessThan(100);
+  });
+
   test('progress ascends within 0 to 1', () => {
     const fractions = [];
     const reportProgress = (fraction) => fractions.push(fraction);

@@ -3,6 +3,7 @@ import { createFrameReader } from './frames';
 import { createReductionModel } from './model';
 import { listMoveIndices, MOVE_COUNT, PHASE_3_MOVE_COUNT } from './moves';
 import { createPhase1Search } from './phase1/search';
+import { getAxisValue, getSideValue, SIDE_COUNT } from './phase2/coordinates';
 import { createPhase2Search } from './phase2/search';
 import { createPhase3Search } from './phase3/search';
 import { movePieces, readPieceState } from './pieceState';
@@ -15,6 +16,7 @@ import { parseMoves } from '../../cube/notation';
 import { createSolvedState } from '../../cube/state';
 import { UNATTENDED_HOST } from '../cubeSolver';
 import { createSearchBudget } from '../shared/searchBudget';
+import { readInteger } from '../shared/tableEncoding';
 
 const tables = readTables(4);
 const model = createReductionModel();
@@ -82,15 +84,27 @@ test('every phase 1 solution puts the R and L colours on the R and L faces', () 
   );
 });
 
-test.each([1, 2, 3, 4, 5])('phase 2 prunes no solution of %i moves', (length) => {
+test.each([1, 2, 3, 4, 5, 6])('phase 2 prunes no solution of %i moves', (length) => {
   const random = createSeededRandom(3);
   const searchPhase2 = createPhase2Search(tables, model);
-  const { phase2Mask, phase3Mask } = model;
-  for (let index = 0; index < 20; index++) {
-    const expected = createSolution(length, phase2Mask, phase2Mask & ~phase3Mask, random);
-    const isExpected = (moves) => moves.join() === expected.join();
-    const pieces = readPieces(createStateSolvedBy(expected));
-    expect(searchPhase2(pieces, [], length, budget, isExpected)).toBe(true);
+  const { centreMasks, phase2Mask, phase3Mask } = model;
+  const getDistance = ({ upDownMask, upFrontRightMask, wingParity }) =>
+    readInteger(
+      tables.reductionPhase2Distances,
+      1,
+      getAxisValue(centreMasks, upDownMask) * SIDE_COUNT +
+        getSideValue(centreMasks, upFrontRightMask, wingParity),
+    );
+  // A start much nearer the goal than `length` has more solutions than the node limit allows.
+  const starts = createRange(40)
+    .map(() => createSolution(length, phase2Mask, phase2Mask & ~phase3Mask, random))
+    .map((solution) => ({ solution, pieces: readPieces(createStateSolvedBy(solution)) }))
+    .filter(({ pieces }) => getDistance(pieces) >= length - 2);
+
+  expect(starts.length).toBeGreaterThan(5);
+  for (const { solution, pieces } of starts) {
+    const isSolution = (moves) => moves.join() === solution.join();
+    expect(searchPhase2(pieces, [], length, budget, isSolution)).toBe(true);
   }
 });
 

@@ -16,7 +16,7 @@ import { parseMoves } from '../../cube/notation';
 import { createSolvedState } from '../../cube/state';
 import { UNATTENDED_HOST } from '../cubeSolver';
 import { createSearchBudget } from '../shared/searchBudget';
-import { readInteger } from '../shared/tableEncoding';
+import { decodeIntegers } from '../shared/tableEncoding';
 
 const tables = readTables(4);
 const model = createReductionModel();
@@ -88,13 +88,12 @@ test.each([1, 2, 3, 4, 5, 6])('phase 2 prunes no solution of %i moves', (length)
   const random = createSeededRandom(3);
   const searchPhase2 = createPhase2Search(tables, model);
   const { centreMasks, phase2Mask, phase3Mask } = model;
+  const distances = decodeIntegers(tables.reductionPhase2Distances, 1);
   const getDistance = ({ upDownMask, upFrontRightMask, wingParity }) =>
-    readInteger(
-      tables.reductionPhase2Distances,
-      1,
+    distances[
       getAxisValue(centreMasks, upDownMask) * SIDE_COUNT +
-        getSideValue(centreMasks, upFrontRightMask, wingParity),
-    );
+        getSideValue(centreMasks, upFrontRightMask, wingParity)
+    ];
   // A start much nearer the goal than `length` has more solutions than the node limit allows.
   const starts = createRange(40)
     .map(() => createSolution(length, phase2Mask, phase2Mask & ~phase3Mask, random))

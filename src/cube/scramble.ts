@@ -6,7 +6,7 @@ import type { CubeSize, Move } from './types';
 /** Returns a number in [0, 1), as `Math.random` does. */
 export type RandomSource = () => number;
 
-export const SCRAMBLE_LENGTHS: Readonly<Record<CubeSize, number>> = { 2: 11, 3: 25, 4: 40 };
+const SCRAMBLE_LENGTHS: Readonly<Record<CubeSize, number>> = { 2: 11, 3: 25, 4: 40 };
 
 /** Random moves, with no axis twice in a row. */
 export function createRandomMoves(size: CubeSize, moveCount: number, random: RandomSource): Move[] {

@@ -61,7 +61,7 @@ const mapRgb = (getChannel: (channel: number) => number): Rgb => [
 ];
 
 /** The 9×9 patches of six captures of `state`, in `FACES` order. Lengths are in cell widths. */
-export function simulatePatches(
+function simulatePatches(
   state: CubeState,
   random: RandomSource,
   options: SimulationOptions = {},

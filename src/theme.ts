@@ -9,6 +9,8 @@ export const colours = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
 
   text: '#ffffff',
+  /** For sentences on a success, warning or error surface. */
+  textOnTint: '#dcdddd',
   /** For sentences, and for any text on `fill`, where `textMuted` lacks contrast. */
   textSecondary: '#a4a6a8',
   textMuted: '#818384',
@@ -37,10 +39,11 @@ export const radii = { small: 8, card: 12, dialog: 16, pill: 999 } as const;
 export const sizes = {
   touchTarget: 44,
   button: 50,
+  tabletButton: 58,
   icon: 22,
   smallIcon: 18,
   /** Keeps the layout at phone proportions on a tablet. */
-  maxContentWidth: 600,
+  maxContentWidth: 680,
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.38 } as const;

@@ -5,6 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
+import { useIsTablet } from './useIsTablet';
 import { colours, radii, sizes, spacing } from '../theme';
 import type { ThemeColour } from '../theme';
 
@@ -38,9 +39,11 @@ export function Button({
   style,
 }: Props) {
   const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   const { backgroundColor, textColour } = VARIANTS[variant];
   const isFilled = backgroundColor !== 'transparent';
-  const minHeight = isFilled && !isCompact ? sizes.button : sizes.touchTarget;
+  const filledHeight = isTablet ? sizes.tabletButton : sizes.button;
+  const minHeight = isFilled && !isCompact ? filledHeight : sizes.touchTarget;
   return (
     <Touchable
       label={label}
@@ -48,7 +51,7 @@ export function Button({
       disabled={disabled}
       style={[
         styles.button,
-        isFilled && styles.filled,
+        isFilled && (isCompact ? styles.compactFilled : styles.filled),
         isIconTrailing && styles.reversed,
         { backgroundColor, minHeight },
         style,
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   filled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  compactFilled: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
   smallLabel: { fontSize: 14 },

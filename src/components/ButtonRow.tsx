@@ -4,11 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
+type Props = {
+  /** Gives each of two buttons half of the row, so that stacked rows align. */
+  isTwoColumn?: boolean;
+  children: ReactNode;
+};
+
 /** Shares one row between buttons, and wraps them when their labels do not fit. */
-export function ButtonRow({ children }: { children: ReactNode }) {
+export function ButtonRow({ isTwoColumn, children }: Props) {
+  const cellStyle = [styles.cell, isTwoColumn && styles.halfCell];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
@@ -16,4 +23,5 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
+  halfCell: { minWidth: '48.5%' },
 });

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { useIsCompact } from './useIsCompact';
+import { useIsTablet } from './useIsTablet';
 import { colours, radii, spacing } from '../theme';
 
 type Props = {
@@ -27,6 +29,8 @@ const TRANSIENT_DELAY_MS = 150;
 
 /** A modal card, visible while mounted. */
 export function Dialog({ title, message, onDismiss, footer, isTransient, children }: Props) {
+  const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   const isMotionReduced = useReducedMotion();
   // A `SafeAreaView` would find no provider here: a modal has its own native view hierarchy.
   const insets = useSafeAreaInsets();
@@ -49,17 +53,25 @@ export function Dialog({ title, message, onDismiss, footer, isTransient, childre
       {isRevealed && (
         <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
           <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-            <Card style={styles.card} onAccessibilityEscape={onDismiss}>
+            <Card
+              style={[styles.card, isTablet && styles.tabletCard]}
+              onAccessibilityEscape={onDismiss}
+            >
               <ScrollView
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
               >
-                <AppText variant="counter" role="heading" isCentred>
+                <AppText variant={isCompact ? 'heading' : 'counter'} role="heading" isCentred>
                   {title}
                 </AppText>
                 {message !== undefined && (
-                  <AppText colour="textSecondary" isCentred style={styles.message}>
+                  <AppText
+                    variant={isCompact ? 'caption' : 'body'}
+                    colour="textSecondary"
+                    isCentred
+                    style={styles.message}
+                  >
                     {message}
                   </AppText>
                 )}
@@ -76,9 +88,11 @@ export function Dialog({ title, message, onDismiss, footer, isTransient, childre
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colours.backdrop },
-  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screen },
+  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   card: { width: '100%', maxWidth: 400, flexShrink: 1, padding: 0, borderRadius: radii.dialog },
+  tabletCard: { maxWidth: 500 },
   content: { gap: spacing.md, padding: spacing.screen },
+  compactContent: { gap: spacing.sm, padding: spacing.lg },
   footer: { padding: spacing.md, borderTopWidth: 1, borderTopColor: colours.border },
   message: { marginBottom: spacing.xs },
 });

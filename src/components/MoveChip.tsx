@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsTablet } from './useIsTablet';
 import { colours, radii, sizes } from '../theme';
 
 type Props = {
@@ -16,6 +17,8 @@ type Props = {
 };
 
 export function MoveChip({ notation, label, isSelected, isDone, onPress, style }: Props) {
+  // A tablet's text is already larger, and "Uw2" must stay inside the chip.
+  const maxFontScale = useIsTablet() ? 1.1 : 1.3;
   const unselectedColour = isDone ? 'textMuted' : 'text';
   return (
     <Touchable
@@ -27,7 +30,7 @@ export function MoveChip({ notation, label, isSelected, isDone, onPress, style }
       <AppText
         variant="strong"
         colour={isSelected ? 'onAccent' : unselectedColour}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.text}
       >
         {notation}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
+import { useIsCompact } from './useIsCompact';
 import { spacing } from '../theme';
 
 type Props = {
@@ -20,11 +21,18 @@ type Props = {
 export function Screen({ title, actions, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   return (
     <ScreenFrame>
       <View style={styles.header}>
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
-        <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+        <AppText
+          variant={isCompact ? 'strong' : 'heading'}
+          maxFontSizeMultiplier={1.3}
+          role="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}

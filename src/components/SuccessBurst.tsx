@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useIsTablet } from './useIsTablet';
 import { createRange } from '../cube/geometry';
 import { COLOURS } from '../cube/types';
 import { useSettingsStore } from '../stores/context';
@@ -56,6 +57,7 @@ function Particle({ colour, endX, endY, endDegrees, width, progress }: ParticleP
 /** Throws stickers from the centre of its parent, once, when it mounts. */
 export function SuccessBurst() {
   const isMotionReduced = useReducedMotion();
+  const isTablet = useIsTablet();
   const [particles] = useState(() => createRange(PARTICLE_COUNT).map(createParticle));
   const progress = useSharedValue(0);
 
@@ -65,7 +67,10 @@ export function SuccessBurst() {
 
   if (isMotionReduced) return null;
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.burst]}>
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.burst, isTablet && styles.tabletBurst]}
+    >
       {particles.map((particle, index) => (
         <Particle key={index} {...particle} progress={progress} />
       ))}
@@ -75,5 +80,6 @@ export function SuccessBurst() {
 
 const styles = StyleSheet.create({
   burst: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  tabletBurst: { transform: [{ scale: 1.8 }] },
   particle: { position: 'absolute' },
 });

@@ -48,7 +48,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {toast && (
         <View style={[styles.anchor, { bottom: insets.bottom + spacing.md }]}>
           <Card style={[styles.card, !toast.action && styles.transparentToTouches]}>
-            <AppText style={styles.message}>{toast.message}</AppText>
+            <AppText variant="caption" style={styles.message}>
+              {toast.message}
+            </AppText>
             {toast.action && (
               <Button variant="link" label={toast.action.label} onPress={runAction} />
             )}

@@ -13,6 +13,8 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsCompact } from '../../components/useIsCompact';
+import { useIsTablet } from '../../components/useIsTablet';
 import { createEmptyState } from '../../cube/state';
 import { INPUT_ROUTES, removeEditorRoute } from '../../navigation';
 import type { ScreenProps } from '../../navigation';
@@ -28,6 +30,8 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
   const { t } = useTranslation();
   const { solution } = route.params;
   const { size, moves } = solution;
+  const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   const isCameraAvailable = useIsCameraAvailable();
   const setDraft = useDraftStore((state) => state.setDraft);
   const setActiveSolve = usePlayerStore((state) => state.setActiveSolve);
@@ -74,20 +78,20 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
             label={t('player.status.next')}
             disabled={stepIndex === moves.length}
             onPress={() => setStepIndex(stepIndex + 1)}
-            style={styles.stepForward}
+            style={{ width: isTablet ? sizes.tabletButton : sizes.button }}
           />
         </View>
         <ButtonRow>
           <Button
             variant="secondary"
-            icon={Paintbrush}
+            icon={isCompact ? undefined : Paintbrush}
             label={t('compare.correct')}
             onPress={correctColours}
           />
           {isCameraAvailable && (
             <Button
               variant="secondary"
-              icon={Camera}
+              icon={isCompact ? undefined : Camera}
               label={t('compare.rescan')}
               onPress={rescanCube}
             />
@@ -103,6 +107,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
   stepRow: { flexDirection: 'row', gap: spacing.sm },
   stepBack: { flex: 1 },
-  stepForward: { width: sizes.button },
   actions: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
 });

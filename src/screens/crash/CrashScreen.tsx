@@ -1,27 +1,19 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { colours, spacing } from '../../theme';
+import { StatusMessage } from '../../components/StatusMessage';
+import { spacing } from '../../theme';
 
 /** Replaces the navigator after a render error. The stores are above it, so they keep their data. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
     <ScreenFrame>
-      <View style={styles.message}>
-        <TriangleAlert size={56} color={colours.highlight} />
-        <AppText variant="title" role="heading" isCentred>
-          {t('crash.title')}
-        </AppText>
-        <AppText colour="textSecondary" isCentred>
-          {t('crash.message')}
-        </AppText>
-      </View>
+      <StatusMessage icon={TriangleAlert} title={t('crash.title')} message={t('crash.message')} />
       <Button
         label={t('crash.restart')}
         onPress={() => resetErrorBoundary()}
@@ -32,12 +24,5 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 }
 
 const styles = StyleSheet.create({
-  message: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.screen,
-  },
   button: { marginHorizontal: spacing.screen },
 });

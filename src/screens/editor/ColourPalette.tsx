@@ -7,6 +7,7 @@ import { ColourSwatch } from '../../components/ColourSwatch';
 import { Touchable } from '../../components/Touchable';
 import { useColourName } from '../../components/useColourName';
 import { useIsCompact } from '../../components/useIsCompact';
+import { useIsTablet } from '../../components/useIsTablet';
 import { COLOURS } from '../../cube/types';
 import type { Colour, PartialCubeState } from '../../cube/types';
 import { colours, radii } from '../../theme';
@@ -34,6 +35,7 @@ const ColourOption = memo(function ColourOption(props: OptionProps) {
   const { t } = useTranslation();
   const getColourName = useColourName();
   const isCompact = useIsCompact();
+  const regularWidth = useIsTablet() ? 60 : 44;
   const counts = { used: usedCount, required: requiredCount };
   return (
     <Touchable
@@ -45,7 +47,7 @@ const ColourOption = memo(function ColourOption(props: OptionProps) {
       style={styles.option}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <ColourSwatch colour={colour} width={isCompact ? 34 : 44} />
+        <ColourSwatch colour={colour} width={isCompact ? 34 : regularWidth} />
       </View>
       <AppText
         variant="label"
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
   ring: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.card + 1 },
   selectedRing: { borderColor: colours.text },
   counter: { fontSize: 12 },
-  compactCounter: { fontSize: 11, letterSpacing: -0.4 },
+  compactCounter: { paddingHorizontal: 2, fontSize: 11, fontVariant: [], letterSpacing: -0.6 },
 });

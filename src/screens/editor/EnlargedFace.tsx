@@ -23,9 +23,17 @@ type Props = {
 type StripProps = Pick<Props, 'stickers' | 'face'> & { side: Side; length: number };
 
 const STRIP_THICKNESS = 16;
-const MAX_GRID_WIDTH = 400;
+const MAX_GRID_WIDTH = 520;
 /** Keeps the stickers clear of the stage's corner buttons, vertically or horizontally. */
 const BUTTON_MARGINS = 2 * sizes.touchTarget;
+
+/** The widest grid whose strips lie either between the corner buttons or below them. */
+function getFramedWidth(availableWidth: number, availableHeight: number): number {
+  const widthBetweenButtons = Math.min(availableWidth, availableHeight) - BUTTON_MARGINS;
+  const widthBelowButtons =
+    Math.min(availableWidth, availableHeight - BUTTON_MARGINS) - 2 * STRIP_THICKNESS;
+  return Math.min(MAX_GRID_WIDTH, Math.max(widthBetweenButtons, widthBelowButtons));
+}
 
 /** The adjacent row of a neighbouring face, by which the user checks the rotation of `face`. */
 function NeighbourStrip({ stickers, face, side, length }: StripProps) {
@@ -65,11 +73,7 @@ function NeighbourName({ stickers, face, side }: Omit<StripProps, 'length'>) {
 export function EnlargedFace(props: Props) {
   const { stickers, face, availableWidth, availableHeight, onFaceletPress } = props;
   const gridProps = { stickers: getFaceValues(stickers, face), face, onFaceletPress };
-  const width = Math.min(
-    MAX_GRID_WIDTH,
-    availableWidth - 2 * STRIP_THICKNESS,
-    availableHeight - BUTTON_MARGINS,
-  );
+  const width = getFramedWidth(availableWidth, availableHeight);
 
   if (width < stickers.size * sizes.touchTarget) {
     const unframedWidth = Math.min(availableWidth - BUTTON_MARGINS, availableHeight);

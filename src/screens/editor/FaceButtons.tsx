@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
   },
   selectedButton: { borderColor: colours.text, backgroundColor: colours.fill },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, letterSpacing: -0.2 },
   track: {
     flexDirection: 'row',
     width: 24,

@@ -17,6 +17,7 @@ import type { StickerCube } from '../../components/stickers';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useColourName } from '../../components/useColourName';
 import { useIsCompact } from '../../components/useIsCompact';
+import { useIsTablet } from '../../components/useIsTablet';
 import { getFaceValues } from '../../cube/state';
 import type { Face } from '../../cube/types';
 import type { ValidationError } from '../../cube/validation/types';
@@ -34,8 +35,9 @@ type RowProps = { picture?: ReactNode; action?: ReactNode; children: ReactNode }
 /** Its height is fixed, so that a change of text never moves the cube under the user's finger. */
 function GuideRow({ picture, action, children }: RowProps) {
   const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
+    <View style={[styles.row, isCompact && styles.compactRow, isTablet && styles.tabletRow]}>
       {picture}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
         {children}
@@ -88,6 +90,7 @@ function findNextUncertainFace(stickers: StickerCube, shownFace: Face | null): F
 export function Guide({ editor: { draft, lastBulkEdit, undo }, view, stickers, error }: Props) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const regularDiagramWidth = useIsTablet() ? 72 : 52;
   const { shownFace, isUpright, showFace } = view;
   const uncertainCount = stickers.facelets.filter(({ isUncertain }) => isUncertain).length;
 
@@ -106,7 +109,9 @@ export function Guide({ editor: { draft, lastBulkEdit, undo }, view, stickers, e
   }
   if (shownFace !== null && isUpright) {
     return (
-      <GuideRow picture={<HoldingDiagram face={shownFace} width={isCompact ? 40 : 52} />}>
+      <GuideRow
+        picture={<HoldingDiagram face={shownFace} width={isCompact ? 40 : regularDiagramWidth} />}
+      >
         <HoldingInstruction state={draft} face={shownFace} isBrief={isCompact} />
       </GuideRow>
     );
@@ -129,6 +134,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   compactRow: { gap: spacing.sm, height: 64, paddingHorizontal: spacing.md },
+  tabletRow: { height: 108 },
   text: { flexGrow: 1, justifyContent: 'center', gap: 2 },
   hint: { fontWeight: '400' },
 });

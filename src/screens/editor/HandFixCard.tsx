@@ -56,7 +56,7 @@ export function HandFixCard({ handFix, isLocated, onContinue, onDismiss }: Props
           ))}
         </View>
       ))}
-      <AppText variant="label" colour="textSecondary" style={styles.cause}>
+      <AppText variant="label" colour="textOnTint" style={styles.cause}>
         {t(isLocated ? 'editor.handFix.cause' : 'editor.handFix.unlocatedCause')}
       </AppText>
     </NoticeCard>

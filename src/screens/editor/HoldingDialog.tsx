@@ -15,6 +15,7 @@ export function HoldingDialog({ onDismiss }: { onDismiss: () => void }) {
       title={t('editor.holding.title')}
       message={t('editor.holding.introduction')}
       onDismiss={onDismiss}
+      footer={<Button label={t('common.close')} variant="secondary" onPress={onDismiss} />}
     >
       {ENTRY_ORDER.map((face) => (
         <View key={face} accessible style={styles.row}>
@@ -30,7 +31,6 @@ export function HoldingDialog({ onDismiss }: { onDismiss: () => void }) {
       <AppText variant="caption" colour="textSecondary" isCentred>
         {t('editor.hint.gestures')}
       </AppText>
-      <Button label={t('common.close')} onPress={onDismiss} />
     </Dialog>
   );
 }

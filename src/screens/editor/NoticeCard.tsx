@@ -61,7 +61,7 @@ export function NoticeCard(props: Props) {
             {title}
           </AppText>
         </View>
-        <AppText variant="caption" colour="textSecondary" style={isCompact && styles.compactText}>
+        <AppText variant="caption" colour="textOnTint" style={isCompact && styles.compactText}>
           {message}
         </AppText>
         {children}
@@ -96,8 +96,8 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, padding: 0, overflow: 'hidden' },
   content: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   contentWithoutAction: { paddingBottom: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: 28 },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: 22 },
+  title: { flex: 1, letterSpacing: -0.2 },
   compactText: { fontSize: 12 },
   actionRow: { flexDirection: 'row', alignItems: 'center' },
   action: {

@@ -10,6 +10,7 @@ import { MoveChip } from '../../components/MoveChip';
 import { getMoveSentence } from '../../components/moveSentence';
 import { createStickers } from '../../components/stickers';
 import { useHaptics } from '../../components/useHaptics';
+import { useIsCompact } from '../../components/useIsCompact';
 import { applyMove } from '../../cube/moves';
 import { parseMove } from '../../cube/notation';
 import { createSolvedState } from '../../cube/state';
@@ -29,6 +30,7 @@ type Props = {
 /** One notation rule, with six moves that play on a solved cube. */
 export function Lesson({ title, text, size, suffix }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const playHaptic = useHaptics();
   const animSeconds = useSettingsStore(({ settings }) => settings.animSeconds);
   const cubeView = useRef<CubeViewHandle>(null);
@@ -49,10 +51,10 @@ export function Lesson({ title, text, size, suffix }: Props) {
     <>
       <Card style={styles.card}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.explanation}>
-          <AppText variant="heading" role="heading">
+          <AppText variant={isCompact ? 'label' : 'heading'} role="heading">
             {title}
           </AppText>
-          <AppText variant="caption" colour="textSecondary">
+          <AppText variant="caption" colour="textSecondary" style={isCompact && styles.compactText}>
             {text}
           </AppText>
         </ScrollView>
@@ -66,7 +68,11 @@ export function Lesson({ title, text, size, suffix }: Props) {
         style={styles.cube}
       />
       <View style={styles.sentence}>
-        <AppText isCentred colour={playedMove ? 'text' : 'textSecondary'}>
+        <AppText
+          variant={isCompact ? 'caption' : 'body'}
+          isCentred
+          colour={playedMove ? 'text' : 'textSecondary'}
+        >
           {playedMove ? getMoveSentence(t, size, playedMove) : t('guide.prompt')}
         </AppText>
       </View>
@@ -89,6 +95,7 @@ export function Lesson({ title, text, size, suffix }: Props) {
 const styles = StyleSheet.create({
   card: { flexShrink: 1, padding: 0 },
   explanation: { gap: spacing.xs, padding: spacing.md },
+  compactText: { fontSize: 13 },
   cube: { flex: 1, minHeight: 140 },
   sentence: { minHeight: 42, justifyContent: 'center' },
   chips: { flexDirection: 'row', gap: 3 },

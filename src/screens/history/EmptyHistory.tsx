@@ -10,6 +10,7 @@ import { CubeGlow } from '../../components/CubeGlow';
 import { CubeThumbnail } from '../../components/CubeThumbnail';
 import { createStickers } from '../../components/stickers';
 import { useIsCompact } from '../../components/useIsCompact';
+import { useIsTablet } from '../../components/useIsTablet';
 import { createEmptyState } from '../../cube/state';
 import { spacing } from '../../theme';
 
@@ -19,11 +20,12 @@ export function EmptyHistory() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const regularCubeWidth = useIsTablet() ? 300 : 180;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={styles.picture}>
         <CubeGlow />
-        <CubeThumbnail stickers={EMPTY_CUBE} width={isCompact ? 120 : 180} />
+        <CubeThumbnail stickers={EMPTY_CUBE} width={isCompact ? 120 : regularCubeWidth} />
       </View>
       <AppText variant="heading" isCentred style={styles.message}>
         {t('history.empty.message')}
@@ -46,6 +48,9 @@ export function EmptyHistory() {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 460,
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.screen,
@@ -53,5 +58,5 @@ const styles = StyleSheet.create({
     paddingBottom: 72,
   },
   picture: { alignItems: 'center', paddingVertical: spacing.xl },
-  message: { alignSelf: 'center', maxWidth: 260, marginVertical: spacing.sm },
+  message: { alignSelf: 'center', maxWidth: 310, marginVertical: spacing.sm },
 });

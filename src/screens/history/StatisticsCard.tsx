@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { formatDuration } from '../../components/formatDuration';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompact } from '../../components/useIsCompact';
 import { CUBE_SIZES } from '../../cube/types';
 import type { CubeSize } from '../../cube/types';
 import type { HistoryRecord } from '../../stores/history/records';
@@ -27,6 +28,7 @@ type FigureProps = { label: string; durationMs: number | null; colour?: ThemeCol
 
 function Figure({ label, durationMs, colour }: FigureProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const durationText = durationMs === null ? null : formatDuration(durationMs);
   return (
     <View
@@ -34,7 +36,12 @@ function Figure({ label, durationMs, colour }: FigureProps) {
       aria-label={`${label}, ${durationText ?? t('history.statistics.noValue')}`}
       style={styles.figure}
     >
-      <AppText variant="counter" colour={durationText === null ? 'textMuted' : colour} isCentred>
+      <AppText
+        variant="counter"
+        colour={durationText === null ? 'textMuted' : colour}
+        isCentred
+        style={isCompact && styles.compactDuration}
+      >
         {durationText ?? '–'}
       </AppText>
       <AppText colour="textSecondary" isCentred style={styles.figureLabel}>
@@ -125,5 +132,6 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
   averages: { flexGrow: 2, flexDirection: 'row', gap: spacing.sm, maxWidth: '100%' },
   figure: { flexGrow: 1, flexShrink: 1 },
+  compactDuration: { fontSize: 18 },
   figureLabel: { fontSize: 12 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompact } from '../../components/useIsCompact';
 import { HOME_TABS } from '../../navigation';
 import type { HomeTab } from '../../navigation';
 import { colours, sizes, spacing } from '../../theme';
@@ -11,6 +12,7 @@ type Props = { selectedTab: HomeTab; onSelect: (tab: HomeTab) => void };
 
 export function TabRow({ selectedTab, onSelect }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <View role="tablist" style={styles.row}>
       {HOME_TABS.map((tab) => {
@@ -28,7 +30,7 @@ export function TabRow({ selectedTab, onSelect }: Props) {
             <AppText
               variant="strong"
               colour={isSelected ? 'text' : 'textMuted'}
-              style={styles.label}
+              style={isCompact ? styles.compactLabel : styles.label}
             >
               {label}
             </AppText>
@@ -57,4 +59,5 @@ const styles = StyleSheet.create({
   },
   selectedTab: { borderBottomColor: colours.accent },
   label: { fontSize: 15 },
+  compactLabel: { fontSize: 14 },
 });

@@ -20,13 +20,14 @@ type ItemProps = { state: CubeState; face: (typeof HELD_FACES)[number] };
 /** A 3x3 is held by its centres. */
 function CentreHint({ state, face }: ItemProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const getColourName = useColourName();
   const colour = state.facelets[getFaceletIndex(state.size, face, 1, 1)];
   const text = t(`player.holdCentre.${face}`, { colour: getColourName(colour) });
   return (
     <View style={styles.item}>
       <ColourSwatch colour={colour} />
-      <AppText variant="label" style={styles.text}>
+      <AppText variant="label" style={[styles.text, isCompact && styles.compactText]}>
         {text[0].toUpperCase() + text.slice(1)}
       </AppText>
     </View>
@@ -52,9 +53,10 @@ function FaceHint({ state, face }: ItemProps) {
 
 /** How to hold the physical cube so that it matches the screen. */
 export function HoldHint({ state }: { state: CubeState }) {
+  const isCompact = useIsCompact();
   const Hint = state.size === 3 ? CentreHint : FaceHint;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       {HELD_FACES.map((face) => (
         <Hint key={face} state={state} face={face} />
       ))}
@@ -71,6 +73,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingHorizontal: spacing.md,
   },
-  item: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
+  compactCard: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  item: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
   text: { flexShrink: 1 },
+  compactText: { fontSize: 11 },
 });

@@ -51,7 +51,7 @@ export function MoveStrip({ solution, moveIndex, onJump }: Props) {
               variant="label"
               colour="textSecondary"
               numberOfLines={1}
-              style={isCompact && styles.compactCaptionText}
+              style={isCompact ? styles.compactCaptionText : styles.captionText}
             >
               {algorithmId ? t(`learn.algorithms.${algorithmId}`) : BLANK_CAPTION}
             </AppText>
@@ -112,7 +112,9 @@ const styles = StyleSheet.create({
     borderBottomColor: 'transparent',
   },
   algorithmCaption: { borderBottomColor: colours.accent },
-  compactCaptionText: { fontSize: 11 },
+  // A fixed line height aligns the chips below captions whose fallback font is taller.
+  captionText: { lineHeight: 18 },
+  compactCaptionText: { fontSize: 11, lineHeight: 15 },
   chips: { flexDirection: 'row', gap: CHIP_GAP },
   chip: { width: CHIP_WIDTH },
 });

@@ -9,13 +9,15 @@ import type { Playback } from './usePlayback';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useIsCompact } from '../../components/useIsCompact';
-import { spacing } from '../../theme';
+import { useIsTablet } from '../../components/useIsTablet';
+import { sizes, spacing } from '../../theme';
 
 type Props = { playback: Playback; canStepBackward: boolean; canStepForward: boolean };
 
 export function PlaybackControls({ playback, canStepBackward, canStepForward }: Props) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isTablet = useIsTablet();
   return (
     <View style={styles.row}>
       <Button
@@ -32,7 +34,7 @@ export function PlaybackControls({ playback, canStepBackward, canStepForward }: 
         label={t(playback.isPlaying ? 'player.pause' : 'player.play')}
         disabled={!canStepForward}
         onPress={playback.togglePlayback}
-        style={styles.playButton}
+        style={{ width: isTablet ? sizes.tabletButton : sizes.button }}
       />
       <Button
         icon={isCompact ? undefined : ChevronRight}
@@ -54,5 +56,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   stepButton: { flex: 1, paddingHorizontal: spacing.xs },
-  playButton: { width: 50 },
 });

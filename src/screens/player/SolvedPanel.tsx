@@ -13,6 +13,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useHaptics } from '../../components/useHaptics';
+import { useIsCompact } from '../../components/useIsCompact';
 import { countMoves } from '../../cube/moves';
 import type { Solution } from '../../stores/types';
 import { spacing } from '../../theme';
@@ -35,7 +36,9 @@ export function SolvedPanel({
   onDone,
 }: Props) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { size, moves } = solution;
+  const saveIcon = saveAction?.isSaved ? BookmarkCheck : Bookmark;
   const playHaptic = useHaptics();
   const playSuccessHaptic = useEffectEvent(() => playHaptic('success'));
   useEffect(() => playSuccessHaptic(), []);
@@ -43,8 +46,8 @@ export function SolvedPanel({
 
   return (
     <View style={styles.panel}>
-      <Card tone="success" style={styles.banner}>
-        <AppText variant="title" colour="accentBright" role="heading">
+      <Card tone="success" style={[styles.banner, isCompact && styles.compactBanner]}>
+        <AppText variant={isCompact ? 'counter' : 'title'} colour="accentBright" role="heading">
           {t('player.solved')}
         </AppText>
         <AppText variant="caption" colour="textSecondary" isCentred>
@@ -52,21 +55,26 @@ export function SolvedPanel({
           {t('common.moveCount', { count: countMoves(size, moves) })}
         </AppText>
       </Card>
-      <ButtonRow>
+      <ButtonRow isTwoColumn>
         <Button
           variant="secondary"
-          icon={ChevronLeft}
+          icon={isCompact ? undefined : ChevronLeft}
           label={t('player.previous')}
           disabled={moves.length === 0}
           onPress={onPrevious}
         />
-        <Button variant="secondary" icon={ShareIcon} label={t('common.share')} onPress={onShare} />
+        <Button
+          variant="secondary"
+          icon={isCompact ? undefined : ShareIcon}
+          label={t('common.share')}
+          onPress={onShare}
+        />
       </ButtonRow>
-      <ButtonRow>
+      <ButtonRow isTwoColumn>
         {saveAction && (
           <Button
             variant="secondary"
-            icon={saveAction.isSaved ? BookmarkCheck : Bookmark}
+            icon={isCompact ? undefined : saveIcon}
             label={t(saveAction.isSaved ? 'player.saved' : 'player.save')}
             onPress={saveAction.onPress}
           />
@@ -83,4 +91,5 @@ export function SolvedPanel({
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm, paddingHorizontal: spacing.screen },
   banner: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  compactBanner: { gap: 0, marginBottom: 0, padding: spacing.sm },
 });

@@ -79,7 +79,12 @@ export function PracticeTab() {
         <>
           {isHintShown && (
             <View style={[styles.section, styles.hint]}>
-              <AppText variant="caption" colour="textSecondary" isCentred>
+              <AppText
+                variant="caption"
+                colour="textSecondary"
+                isCentred
+                style={isCompact && styles.compactHintText}
+              >
                 {t(`practice.hints.${isInProgress && run.isAssisted ? 'assisted' : status}`)}
               </AppText>
             </View>
@@ -141,6 +146,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   // Two lines high, so that the cube keeps its size when the hint changes.
   hint: { minHeight: 38, justifyContent: 'center' },
+  compactHintText: { fontSize: 12 },
   tools: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   tool: { flexShrink: 1 },
 });

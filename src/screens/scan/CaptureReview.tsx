@@ -13,7 +13,7 @@ import { useIsCompact } from '../../components/useIsCompact';
 import { FACES } from '../../cube/types';
 import { colours, radii, sizes, spacing } from '../../theme';
 
-const MAX_GRID_WIDTH = 320;
+const MAX_GRID_WIDTH = 420;
 
 function getWarning(t: TFunction, { kind, hint }: Review): string | null {
   if (kind === 'resolveFailed') return t('scan.resolveFailed');

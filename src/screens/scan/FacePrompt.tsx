@@ -9,6 +9,7 @@ import { ColourSwatch } from '../../components/ColourSwatch';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useColourName } from '../../components/useColourName';
 import { useIsCompact } from '../../components/useIsCompact';
+import { useIsTablet } from '../../components/useIsTablet';
 import type { Face } from '../../cube/types';
 import type { CubeDraft } from '../../stores/types';
 import { spacing } from '../../theme';
@@ -22,6 +23,7 @@ export function FacePrompt({ draft, face, heldFace }: Props) {
   const { t } = useTranslation();
   const getColourName = useColourName();
   const isCompact = useIsCompact();
+  const regularCubeWidth = useIsTablet() ? 128 : 84;
   const guide = useMemo(() => createScanGuide(draft, face, heldFace), [draft, face, heldFace]);
   const { frontColour, topColour, rotations } = guide;
 
@@ -48,7 +50,7 @@ export function FacePrompt({ draft, face, heldFace }: Props) {
   } as const;
   return (
     <View style={[styles.row, !isCompact && styles.regularRow]}>
-      <GuideCube guide={guide} width={isCompact ? 64 : 84} />
+      <GuideCube guide={guide} width={isCompact ? 64 : regularCubeWidth} />
       <View style={styles.text}>
         <AppText
           variant="strong"

@@ -39,7 +39,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const isFocused = useIsFocused();
   const { isTorchOn, toggleTorch } = useTorch();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  useKeepAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (draft === null) return null;
   const rescanFace = route.params?.rescanFace;

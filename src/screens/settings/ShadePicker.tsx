@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
   },
   title: { flexGrow: 1, flexBasis: 90, paddingVertical: spacing.xs, paddingRight: spacing.md },
   shades: { flexDirection: 'row', marginHorizontal: -5 },

@@ -38,7 +38,8 @@ const readPixels: ReadPixels = async (uri, points) => {
  * - `cube`: `solved`, or the facelets to show. The default is a scrambled sample.
  * - `camera`: `undetermined`, `denied` (until "Open settings"), `missing`, `starting`,
  *   `startFailure` (once), `captureFailure` (once), `dark` (until the torch is on), `glare`,
- *   `repeat` (always the front face), `tilted` or `rotated` (the top face).
+ *   `repeat` (always the front face), `tilted`, `rotated` (the top face) or `renderFailure`
+ *   (throws, which shows the error screen).
  */
 export function createPreviewCamera(): Pick<Services, 'camera' | 'readPixels'> {
   const query = new URLSearchParams(window.location.search);
@@ -52,6 +53,7 @@ export function createPreviewCamera(): Pick<Services, 'camera' | 'readPixels'> {
   }
 
   function Preview({ ref, face, size, isTorchOn, onReady, onError }: CameraPreviewProps) {
+    if (condition === 'renderFailure') throw new Error('The query has camera=renderFailure');
     const canvas = useRef<HTMLCanvasElement>(null);
     const callbacks = useRef({ onReady, onError });
     const [{ width, height }, setLayout] = useState({ width: 1, height: 1 });

@@ -1,59 +1,31 @@
 import { getFaceletIndex } from '../../../src/cube/geometry';
-import { applyMoves } from '../../../src/cube/moves';
-import { parseMoves } from '../../../src/cube/notation';
 import { getPieceSlots } from '../../../src/cube/pieces';
-import {
-  STANDARD_SCHEME,
-  createEmptyState,
-  createSolvedState,
-  formatFacelets,
-} from '../../../src/cube/state';
-import type { CubeSize, PartialCubeState } from '../../../src/cube/types';
+import { STANDARD_SCHEME, createSolvedState, formatFacelets } from '../../../src/cube/state';
 import { paintFacelet, rotateFace, rotatePiece, swapPieces } from '../../../test/support/mistakes';
-import type { AppDriver } from '../../harness/AppDriver';
-import { listPaints, openEditor, paintFacelets } from '../../harness/editor';
+import { openEditor } from '../../harness/editor';
 import { scanFaces, startScan } from '../../harness/scan';
+import { createPartialState, createScrambledState } from '../sampleStates';
+import { openDraft } from '../storedState';
 import type { Scenario } from '../types';
 
-const SCRAMBLE = "R U' F2 L D' B R2 U F' D2 L'";
-
-function createScrambledState(size: CubeSize, scheme = STANDARD_SCHEME) {
-  return applyMoves(createSolvedState(size, scheme), parseMoves(size, SCRAMBLE));
-}
-
-/** A 3x3 whose white sticker on the front face is red. */
+/** A 3x3 with one wrong sticker on the front face. */
 function createMisreadState() {
-  return paintFacelet(createScrambledState(3), getFaceletIndex(3, 'F', 1, 0), 'R');
-}
-
-/** Opens an empty editor. The returned function paints only what differs from its last call. */
-async function startPainting(app: AppDriver, size: CubeSize) {
-  await app.startApp();
-  await openEditor(app, size);
-  let current = createEmptyState(size);
-  return async (state: PartialCubeState) => {
-    const changes = listPaints(state).filter(
-      ({ faceletIndex, colour }) => current.facelets[faceletIndex] !== colour,
-    );
-    await paintFacelets(app, size, changes);
-    current = state;
-  };
+  const state = createScrambledState(3);
+  const faceletIndex = getFaceletIndex(3, 'F', 1, 0);
+  return paintFacelet(state, faceletIndex, state.facelets[faceletIndex] === 'R' ? 'O' : 'R');
 }
 
 const captureThreeByThree: Scenario = async (app, capture) => {
   const { t } = app;
   const state = createScrambledState(3);
   const { corners, edges } = getPieceSlots(3);
-  const paintState = await startPainting(app, 3);
+  await app.startApp();
+  await openEditor(app, 3);
   await capture('01-empty');
   await app.tapControl(t('editor.holding.title'));
   await capture('02-how-to-hold');
-  await app.tapControl(t('common.close'));
 
-  await paintState({
-    size: 3,
-    facelets: state.facelets.map((c, index) => (index < 36 ? c : null)),
-  });
+  await openDraft(app, createPartialState(36));
   await app.tapControl(t('faces.U'));
   await capture('03-fill-offer');
   await app.tapControl(t('editor.solve'));
@@ -61,32 +33,26 @@ const captureThreeByThree: Scenario = async (app, capture) => {
   await app.tapControl(t('editor.flatView'));
   await app.tapControl(t('faces.D'));
   await capture('05-enlarged-face');
-  await app.tapControl(t('editor.cubeView'));
 
-  await paintState(createMisreadState());
+  await openDraft(app, createMisreadState());
   await app.tapControl(t('editor.solve'));
   await capture('06-wrong-sticker');
   await app.tapControl(t('editor.flatView'));
   await capture('07-wrong-sticker-flat');
-  await app.tapControl(t('editor.cubeView'));
-  await app.tapControl(t('common.close'));
 
-  await paintState(rotateFace(state, 'B', 1));
+  await openDraft(app, rotateFace(state, 'B', 1));
   await app.tapControl(t('editor.solve'));
   await capture('08-rotated-face');
   await app.tapControl(t('editor.correction.rotatedFace.action'));
   await capture('09-corrected');
-  await app.tapControl(t('common.undo'));
-  await app.tapControl(t('common.close'));
 
-  await paintState(rotatePiece(state, corners[0], 1));
+  await openDraft(app, rotatePiece(state, corners[0], 1));
   await app.tapControl(t('editor.solve'));
   await capture('10-twisted-corner');
   await app.tapControl(t('editor.handFix.confirmColours'));
   await capture('11-twist-by-hand');
-  await app.tapControl(t('common.close'));
 
-  await paintState(swapPieces(state, edges[0], edges[1]));
+  await openDraft(app, swapPieces(state, edges[0], edges[1]));
   await app.tapControl(t('editor.solve'));
   await app.tapControl(t('editor.handFix.confirmColours'));
   await capture('12-swap-by-hand');
@@ -95,21 +61,17 @@ const captureThreeByThree: Scenario = async (app, capture) => {
 };
 
 const captureTwoByTwo: Scenario = async (app, capture) => {
-  const paintState = await startPainting(app, 2);
-  await paintState(createScrambledState(2, { ...STANDARD_SCHEME, D: 'B', B: 'Y' }));
+  await openDraft(app, createScrambledState(2, { ...STANDARD_SCHEME, D: 'B', B: 'Y' }));
   await app.tapControl(app.t('editor.solve'));
   await capture('14-japanese-scheme');
-  await app.tapControl(app.t('common.close'));
-  await paintState(createSolvedState(2));
+  await openDraft(app, createSolvedState(2));
   await app.tapControl(app.t('editor.solve'));
   await capture('15-already-solved');
-  await app.tapControl(app.t('common.done'));
 };
 
 const captureFourByFour: Scenario = async (app, capture) => {
   const state = createScrambledState(4);
-  const paintState = await startPainting(app, 4);
-  await paintState(rotatePiece(state, getPieceSlots(4).edges[0], 1));
+  await openDraft(app, rotatePiece(state, getPieceSlots(4).edges[0], 1));
   await app.tapControl(app.t('faces.R'));
   await capture('16-four-by-four');
   await app.tapControl(app.t('editor.flatView'));

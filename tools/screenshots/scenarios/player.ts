@@ -3,10 +3,10 @@ import { parseMoves } from '../../../src/cube/notation';
 import { createSolvedState } from '../../../src/cube/state';
 import type { StageId } from '../../../src/solvers/types';
 import type { AppDriver } from '../../harness/AppDriver';
-import { openPlayer } from '../../harness/player';
+import { followSteps } from '../../harness/player';
+import { createScrambledState } from '../sampleStates';
+import { openSolution } from '../storedState';
 import type { Scenario } from '../types';
-
-const SCRAMBLE = "D2 F' L2 U R' B D' F2 R U2 L' B2 D R2 F U' L B' R D F'";
 
 /** A short screen keeps the method, the speed and the links behind a button. */
 async function toggleOptions(app: AppDriver, label: string) {
@@ -22,7 +22,7 @@ export const runScenario: Scenario = async (app, capture) => {
   const tapStage = (id: StageId) => app.tapControlBySubstring(t(`learn.stages.${id}.title`));
 
   await app.startApp();
-  await openPlayer(app, applyMoves(createSolvedState(3), parseMoves(3, SCRAMBLE)));
+  await openSolution(app, createScrambledState(3));
   await capture('first-move');
   await jumpToStep(3);
   await capture('step');
@@ -65,10 +65,11 @@ export const runScenario: Scenario = async (app, capture) => {
   await tapStage('middleEdges');
   await capture('learn-middle');
 
-  await tapStage('middleEdges');
-  await tapStage('permuteEdges');
-  await app.tapControl(t('player.play'));
-  await app.waitForText(t('player.solved'));
+  await openSolution(app, createScrambledState(2));
+  await capture('two-by-two');
+
+  await openSolution(app, applyMoves(createSolvedState(3), parseMoves(3, "R U' F")));
+  await followSteps(app, 3);
   await capture('solved');
   await app.tapControl(t('player.save'));
   await capture('save');

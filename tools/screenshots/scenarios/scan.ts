@@ -24,7 +24,7 @@ export const runScenario: Scenario = async (app, capture) => {
   await scanFaces(app, 1);
   await capture('top-face');
   await scanFaces(app, 2);
-  await app.waitForText('9 / 9');
+  await app.waitForText(t('editor.title.camera'));
   await capture('result');
 
   await restartScan(4, 'repeat');
@@ -55,7 +55,4 @@ export const runScenario: Scenario = async (app, capture) => {
     await app.waitForText(text);
     await capture(camera);
   }
-  await app.tapControl(t('common.back'));
-  await app.waitForText(t('solveTab.noCamera'));
-  await capture('no-camera-note');
 };

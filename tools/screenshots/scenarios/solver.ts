@@ -1,4 +1,5 @@
-import { scanFaces, startScan } from '../../harness/scan';
+import { createScrambledState } from '../sampleStates';
+import { openDraft, openSolution } from '../storedState';
 import type { Scenario } from '../types';
 
 const DIALOG_TITLES = {
@@ -9,24 +10,15 @@ const DIALOG_TITLES = {
 } as const;
 
 export const runScenario: Scenario = async (app, capture) => {
-  const { t } = app;
-  async function solveDraft(query: Record<string, string>) {
-    await app.startApp(query);
-    await app.tapControlByPrefix(t('solveTab.resumeDraft', { size: 4 }));
-    await app.tapControl(t('editor.solve'));
-  }
-
-  await startScan(app, 4);
-  await scanFaces(app, 6);
-  await app.waitForText(t('editor.title.camera'));
-
+  const state = createScrambledState(4);
+  await app.startApp();
   for (const [solver, titleKey] of Object.entries(DIALOG_TITLES)) {
-    await solveDraft({ solver });
-    await app.waitForText(t(titleKey));
+    await openDraft(app, state, { solver });
+    await app.tapControl(app.t('editor.solve'));
+    await app.waitForText(app.t(titleKey));
     await capture(solver);
   }
 
-  await solveDraft({});
-  await app.waitForText(t('player.status.first').toUpperCase());
+  await openSolution(app, state);
   await capture('4x4-solution');
 };

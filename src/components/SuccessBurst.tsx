@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -10,14 +10,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useIsTablet } from './useIsTablet';
 import { createRange } from '../cube/geometry';
 import { COLOURS } from '../cube/types';
 import { useSettingsStore } from '../stores/context';
+import { sizes } from '../theme';
 
 const PARTICLE_COUNT = 36;
 const DURATION_MS = 1700;
-/** In points. */
+/** The burst grows with the screen, as the cube does. */
+const REFERENCE_WIDTH = 350;
+/** In points, on a screen of `REFERENCE_WIDTH`. */
 const MIN_DISTANCE = 110;
 const MAX_DISTANCE = 215;
 const FALL_DISTANCE = 70;
@@ -57,7 +59,7 @@ function Particle({ colour, endX, endY, endDegrees, width, progress }: ParticleP
 /** Throws stickers from the centre of its parent, once, when it mounts. */
 export function SuccessBurst() {
   const isMotionReduced = useReducedMotion();
-  const isTablet = useIsTablet();
+  const scale = Math.min(useWindowDimensions().width, sizes.maxContentWidth) / REFERENCE_WIDTH;
   const [particles] = useState(() => createRange(PARTICLE_COUNT).map(createParticle));
   const progress = useSharedValue(0);
 
@@ -67,10 +69,7 @@ export function SuccessBurst() {
 
   if (isMotionReduced) return null;
   return (
-    <View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, styles.burst, isTablet && styles.tabletBurst]}
-    >
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.burst, { transform: [{ scale }] }]}>
       {particles.map((particle, index) => (
         <Particle key={index} {...particle} progress={progress} />
       ))}
@@ -80,6 +79,5 @@ export function SuccessBurst() {
 
 const styles = StyleSheet.create({
   burst: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  tabletBurst: { transform: [{ scale: 1.8 }] },
   particle: { position: 'absolute' },
 });

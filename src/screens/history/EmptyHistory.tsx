@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingBottom: 72,
   },
   picture: { alignItems: 'center', paddingVertical: spacing.xl },
-  message: { alignSelf: 'center', maxWidth: 310, marginVertical: spacing.sm },
+  message: { alignSelf: 'center', maxWidth: 280, marginVertical: spacing.sm },
 });

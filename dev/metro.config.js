@@ -1,8 +1,11 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.assetExts.push('table');
+config.resolver.assetExts = phoneConfig.resolver.assetExts;
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;

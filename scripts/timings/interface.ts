@@ -66,6 +66,7 @@ function createSolveMeasurement(size: CubeSize): Measurement {
 
 const MEASUREMENTS: Record<string, Measurement> = {
   async 'Start-up to the Solve tab'(app) {
+    await setTimeout(SETTLE_DURATION_MS);
     await app.page.emulateCPUThrottling(CPU_SLOWDOWN);
     await app.startApp();
     return waitForFrameWith(app, 'Manual Input');

@@ -1,5 +1,9 @@
 import './fakes/gl';
 
+// The presets' default window is 750×1334 at font scale 2, which the app lays out as a tablet.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+
 require('react-native-reanimated').setUpTests();
 
 jest.mock(

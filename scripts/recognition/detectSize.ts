@@ -1,7 +1,8 @@
+import { findMinimum } from '../../src/cube/arrays';
 import { createRange } from '../../src/cube/geometry';
 import { CUBE_SIZES } from '../../src/cube/types';
 import type { CubeSize } from '../../src/cube/types';
-import { computeSum, findMinimum } from '../../src/recognition/statistics';
+import { computeSum } from '../../src/recognition/statistics';
 
 /** The colour change between each pair of adjacent columns, plus that of the same pair of rows. */
 function computeEdgeProfile(photos: readonly Uint8Array[], width: number): number[] {

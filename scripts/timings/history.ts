@@ -4,16 +4,13 @@ import path from 'node:path';
 import type { HistoryInput, HistoryTimings } from './hermes/history';
 import { createFakeStorage } from '../../test/fakes/storage';
 import { createRecords, writeRecords } from '../../test/support/history';
+import { summarise } from '../benchmark/statistics';
 import { runMain } from '../lib/commandLine';
 import { runUnderHermes } from '../lib/hermes';
 
 const RECORD_COUNTS = [1_000, 10_000];
 const SOLVE_SHARE = 0.1;
 const RUN_COUNT = 5;
-
-function computeMedian(values: number[]): number {
-  return values.sort((first, second) => first - second)[Math.floor(values.length / 2)];
-}
 
 async function measureHistory(recordCount: number) {
   const storage = createFakeStorage();
@@ -31,7 +28,7 @@ async function measureHistory(recordCount: number) {
     keyCount: storage.values.size,
     kilobyteCount: Math.round(Buffer.byteLength([...storage.values.values()].join('')) / 1000),
     ...Object.fromEntries(
-      fields.map((field) => [field, computeMedian(runs.map((run) => run[field]))]),
+      fields.map((field) => [field, summarise(runs.map((run) => run[field])).median]),
     ),
   };
 }

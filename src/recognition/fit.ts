@@ -4,8 +4,8 @@ import { assignByCount, sumCosts } from './countAssignment';
 import type { CostMatrix, Labels } from './countAssignment';
 import { classifyByHsv } from './hsvRule';
 import { refineColours, refineGains } from './modelRefinement';
-import { findMinimum } from './statistics';
 import type { ScanInput } from './types';
+import { findMinimum } from '../cube/arrays';
 import { COLOURS } from '../cube/types';
 import type { Colour } from '../cube/types';
 

@@ -1,6 +1,6 @@
 import { getReferenceColours } from './palette';
-import { findMinimum } from './statistics';
 import type { Rgb, ScanInput } from './types';
+import { findMinimum } from '../cube/arrays';
 import { COLOURS } from '../cube/types';
 import type { Colour } from '../cube/types';
 

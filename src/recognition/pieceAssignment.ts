@@ -2,7 +2,6 @@ import { munkres } from 'munkres';
 
 import { assignByCount, sumCosts } from './countAssignment';
 import type { CostMatrix, Labels } from './countAssignment';
-import { findMinimum } from './statistics';
 import {
   computeParity,
   readArrangement,
@@ -10,6 +9,7 @@ import {
   writeArrangement,
 } from '../cube/arrangement';
 import type { Arrangement } from '../cube/arrangement';
+import { findMinimum } from '../cube/arrays';
 import { createRange } from '../cube/geometry';
 import { getPieceSlots } from '../cube/pieces';
 import type { Slot } from '../cube/pieces';

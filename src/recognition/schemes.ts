@@ -1,7 +1,8 @@
 import type { CostMatrix } from './countAssignment';
 import { arrangePieces } from './pieceAssignment';
 import type { SolvedLabels } from './pieceAssignment';
-import { computeSum, findMinimum } from './statistics';
+import { computeSum } from './statistics';
+import { findMinimum } from '../cube/arrays';
 import { createRange, getFaceletLocations, memoiseBySize } from '../cube/geometry';
 import { applyPermutation } from '../cube/moves';
 import { getOrientations } from '../cube/orientations';

@@ -1,9 +1,3 @@
-/** The first item with the lowest cost. `items` must not be empty. */
-export function findMinimum<Item>(items: readonly Item[], getCost: (item: Item) => number): Item {
-  const costs = items.map(getCost);
-  return items[costs.indexOf(Math.min(...costs))];
-}
-
 export function computeSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

@@ -2,8 +2,8 @@ import { Vector3 } from 'three';
 import type { Quaternion } from 'three';
 
 import { getFaceVisibility } from './camera';
-import { findMaximum } from './findMaximum';
 import { getAxisVector, getMoveRotation, QUARTER_TURN } from './layerRotation';
+import { findMaximum } from '../../cube/arrays';
 import { FACE_BASES } from '../../cube/geometry';
 import { AXES, FACES } from '../../cube/types';
 import type { CubeSize, Move } from '../../cube/types';

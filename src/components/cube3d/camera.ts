@@ -1,7 +1,7 @@
 import { Box3, MathUtils, Ray, Vector3 } from 'three';
 import type { Quaternion } from 'three';
 
-import { findMaximum } from './findMaximum';
+import { findMaximum } from '../../cube/arrays';
 import { FACE_BASES, getFaceletIndex } from '../../cube/geometry';
 import { FACES } from '../../cube/types';
 import type { CubeSize, Vector } from '../../cube/types';

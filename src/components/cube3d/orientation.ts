@@ -1,7 +1,7 @@
 import { Euler, MathUtils, Quaternion, Vector3 } from 'three';
 
 import { getFaceVisibility } from './camera';
-import { findMaximum } from './findMaximum';
+import { findMaximum } from '../../cube/arrays';
 import { FACE_BASES, getFaceletLocations } from '../../cube/geometry';
 import { FACES } from '../../cube/types';
 import type { CubeSize, Face } from '../../cube/types';

@@ -2,8 +2,8 @@ import { MathUtils, Vector2, Vector3 } from 'three';
 
 import { getCubeScreenWidth, projectPoint } from './camera';
 import type { Projection, ScreenPoint } from './camera';
-import { findMaximum } from './findMaximum';
 import { getAxisVector, QUARTER_TURN } from './layerRotation';
+import { findMaximum } from '../../cube/arrays';
 import { getFaceletLocations, getLayerIndex } from '../../cube/geometry';
 import { getMoveByLayers } from '../../cube/notation';
 import { AXES } from '../../cube/types';

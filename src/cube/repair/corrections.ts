@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../arrays';
 import { getConfidence, hasLowConfidence, LOW_CONFIDENCE_THRESHOLD } from '../confidence';
 import type { FaceletConfidences } from '../confidence';
 import { createRange } from '../geometry';
@@ -68,12 +69,6 @@ function listCandidates(
   }
 }
 
-/** Of candidates with equal states, keeps the first. */
-function removeDuplicates(candidates: readonly Candidate[]): Candidate[] {
-  const keys = candidates.map(({ state }) => formatFacelets(state));
-  return candidates.filter((_, index) => keys.indexOf(keys[index]) === index);
-}
-
 function hasStandardScheme({ state }: Candidate): boolean {
   const scheme = findLegalScheme(state);
   return scheme !== null && classifyScheme(scheme) === 'standard';
@@ -115,6 +110,7 @@ export function findCorrections(
     listCandidates(state, error, options.faceletConfidences).filter(
       (candidate) => findLegalScheme(candidate.state) !== null,
     ),
+    ({ state }) => formatFacelets(state),
   );
   const standard = options.allowsAnyScheme ? [] : legal.filter(hasStandardScheme);
   const accepted = standard.length > 0 || error.code === 'nonStandardScheme' ? standard : legal;

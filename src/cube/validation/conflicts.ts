@@ -1,3 +1,4 @@
+import { findMinimum } from '../arrays';
 import { getPieceCatalogues, listPlacements } from '../pieceCatalogue';
 import type { PieceCatalogue } from '../pieceCatalogue';
 import { getPieceSlots } from '../pieces';
@@ -43,8 +44,7 @@ export function findCentreConflicts({ size, facelets }: PartialCubeState): Confl
 /** The arrangement with the fewest piece conflicts. The standard one wins a tie. */
 export function findClosestScheme(state: PartialCubeState): ColourScheme {
   const schemes = [STANDARD_SCHEME, ...NON_STANDARD_SCHEMES];
-  const conflictCounts = schemes.map((scheme) => findPieceConflicts(state, scheme).length);
-  return schemes[conflictCounts.indexOf(Math.min(...conflictCounts))];
+  return findMinimum(schemes, (scheme) => findPieceConflicts(state, scheme).length);
 }
 
 /** The distinct facelet indices of `groups`, ascending. */

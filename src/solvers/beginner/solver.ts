@@ -1,4 +1,5 @@
 import { readArrangement, writeArrangement } from '../../cube/arrangement';
+import { findMaximum } from '../../cube/arrays';
 import { createRange } from '../../cube/geometry';
 import { applyMoves } from '../../cube/moves';
 import { getPieceSlots } from '../../cube/pieces';
@@ -41,12 +42,12 @@ function chooseSolvedState(state: CubeState): CubeState {
     return applyMoves(createSolvedState(size, scheme), getRotation(size, side, 0));
   });
   const { pieces } = getStagePlans(size)[0];
-  const solvedCounts = candidates.map(
+  return findMaximum(
+    candidates,
     (solved) =>
       pieces.filter(({ slot }) => slot.every((index) => facelets[index] === solved.facelets[index]))
         .length,
   );
-  return candidates[solvedCounts.indexOf(Math.max(...solvedCounts))];
 }
 
 /** For each facelet of `solved`, its index in `state`. */

@@ -6,6 +6,7 @@ import { createStartFactory } from './starts';
 import type { Start } from './starts';
 import type { SearchSpaces } from './tableLayout';
 import type { View } from './views';
+import { findMaximum } from '../../cube/arrays';
 import type { Move } from '../../cube/types';
 import { mergeMoves } from '../shared/moveSequences';
 import type { SearchBudget } from '../shared/searchBudget';
@@ -50,10 +51,9 @@ export function createTwoPhaseSearch(tables: Tables, spaces: SearchSpaces) {
 
   /** The start that is furthest from the phase 1 goal has the fewest paths to search. */
   function findFurthestStart(starts: readonly Start[]): Start {
-    const lengths = starts.map(({ position }) =>
+    return findMaximum(starts, ({ position }) =>
       phaseOne.findMinLength(position, MAX_PROOF_LENGTH),
     );
-    return starts[lengths.indexOf(Math.max(...lengths))];
   }
 
   return (views: readonly View[], budget: SearchBudget, limits: LengthLimits): Move[] | null => {

@@ -1,6 +1,7 @@
 import { getFaceIndex, listEdgeSlots, listSolverMoves, MOVES_PER_FACE } from './coordinates';
 import { invertCubies } from './cubies';
 import type { Cubies } from './cubies';
+import { removeDuplicates } from '../../cube/arrays';
 import { applyMoves, invertMoves } from '../../cube/moves';
 import { parseMoves } from '../../cube/notation';
 import { getPieceSlots } from '../../cube/pieces';
@@ -12,12 +13,6 @@ export interface View {
   readonly cubies: Cubies;
   /** Translates a solution of `cubies` into a solution of the cube as entered. */
   translateSolution(moveIndices: readonly number[]): Move[];
-}
-
-/** Views coincide on a symmetric or self-inverse cube. */
-function removeDuplicates(views: readonly View[]): View[] {
-  const keys = views.map(({ cubies }) => JSON.stringify(cubies));
-  return views.filter((_, index) => keys.indexOf(keys[index]) === index);
 }
 
 /** Returns a function that lists the distinct views of a valid state: at most six. */
@@ -52,6 +47,7 @@ export function createViewReader(): (state: CubeState) => View[] {
         },
       ];
     });
-    return removeDuplicates(views);
+    // Views coincide on a symmetric or self-inverse cube.
+    return removeDuplicates(views, ({ cubies }) => JSON.stringify(cubies));
   };
 }
